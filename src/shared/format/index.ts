@@ -1,0 +1,3 @@
+export * from './medication';
+export * from './person';
+export * from './text';

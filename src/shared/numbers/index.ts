@@ -1,0 +1,3 @@
+export * from './decimals';
+export * from './parseDecimal';
+export * from './weight';

@@ -1,0 +1,5 @@
+import { createRequiredContext } from '../react/createRequiredContext';
+import type { Services } from './types';
+
+export const [ServicesContext, useServices] =
+  createRequiredContext<Services>('ServicesContext');
