@@ -1,0 +1,29 @@
+export const TEMPERATURE_BANDS = [
+  'low',
+  'normal',
+  'fever',
+  'high',
+  'veryHigh',
+] as const;
+export type TemperatureBand = (typeof TEMPERATURE_BANDS)[number];
+
+/** Inclusive lower bounds. The `fever` band starts at the user's threshold. */
+export const NORMAL_BAND_MIN_CELSIUS = 35;
+export const HIGH_BAND_MIN_CELSIUS = 39.5;
+export const VERY_HIGH_BAND_MIN_CELSIUS = 40.5;
+
+export function getTemperatureBand(
+  celsius: number,
+  thresholdC: number,
+): TemperatureBand {
+  if (celsius >= VERY_HIGH_BAND_MIN_CELSIUS) {
+    return 'veryHigh';
+  }
+  if (celsius >= HIGH_BAND_MIN_CELSIUS) {
+    return 'high';
+  }
+  if (celsius >= thresholdC) {
+    return 'fever';
+  }
+  return celsius >= NORMAL_BAND_MIN_CELSIUS ? 'normal' : 'low';
+}

@@ -1,0 +1,5 @@
+export * from './advice';
+export * from './bands';
+export * from './comparison';
+export * from './display';
+export * from './input';
