@@ -1,0 +1,103 @@
+import { DAY_MS } from '../../../shared/datetime';
+import type { Drug, Product } from '../../../shared/schemas';
+import { calculateDoseStatus, findPreselectedProduct } from '../../dosing';
+import {
+  findLastDose,
+  getDoseGroups,
+  getDosesBetween,
+} from '../records/queries';
+import type { RootState } from '../types';
+import { selectLocalDate, selectNowMs, selectSettings } from './appSelectors';
+import { createKeyedSelector, createStableSelector } from './memoization';
+import { selectProfileById } from './recordSelectors';
+
+/** A range that follows the clock is a new key every minute. */
+const MAX_CACHED_RANGE_COUNT = 50;
+
+const selectDoseGroups = createKeyedSelector((profileId: string) =>
+  createStableSelector(
+    [
+      state => state.records.episodeIdsByProfileId,
+      state => state.records.dosesByEpisodeId,
+    ],
+    (episodeIdsByProfileId, dosesByEpisodeId) =>
+      getDoseGroups({ episodeIdsByProfileId, dosesByEpisodeId }, profileId),
+  ),
+);
+
+/** A person's doses from all episodes, oldest first. Both bounds are inclusive and may be infinite. */
+export const selectDosesBetween = createKeyedSelector(
+  (profileId: string, fromMs: number, toMs: number) =>
+    createStableSelector(
+      [state => selectDoseGroups(state, profileId)],
+      groups => getDosesBetween(groups, fromMs, toMs),
+    ),
+  MAX_CACHED_RANGE_COUNT,
+);
+
+/** A person's doses since 24 h ago, including any stamped in the future; oldest first. */
+export const selectRecentDoses = createKeyedSelector((profileId: string) =>
+  createStableSelector(
+    [state => selectDoseGroups(state, profileId), selectNowMs],
+    (groups, nowMs) => getDosesBetween(groups, nowMs - DAY_MS + 1, Infinity),
+  ),
+);
+
+export const selectLastDose = createKeyedSelector(
+  (profileId: string, drug: Drug) =>
+    createStableSelector(
+      [state => selectDoseGroups(state, profileId)],
+      groups => findLastDose(groups, drug),
+    ),
+);
+
+export function selectPreselectedProduct(
+  state: RootState,
+  profileId: string,
+  drug: Drug,
+): Product | null {
+  const profile = selectProfileById(state, profileId);
+  return (
+    (profile && findPreselectedProduct(profile, drug, state.products)) ?? null
+  );
+}
+
+/** `undefined` for an unknown `profileId`. */
+export const selectDoseStatus = createKeyedSelector(
+  (profileId: string, drug: Drug) =>
+    createStableSelector(
+      [
+        state => selectProfileById(state, profileId),
+        state => selectRecentDoses(state, profileId),
+        state => selectPreselectedProduct(state, profileId, drug),
+        selectNowMs,
+        selectLocalDate,
+      ],
+      (profile, doses, product, nowMs, localDate) =>
+        profile &&
+        calculateDoseStatus({
+          profile,
+          drug,
+          doses,
+          product,
+          nowMs,
+          localDate,
+        }),
+    ),
+);
+
+/** The choice made for the wait after the person's last dose of `drug`, else the default. */
+export function selectIsReminderEnabled(
+  state: RootState,
+  profileId: string,
+  drug: Drug,
+): boolean {
+  const lastDoseId = selectLastDose(state, profileId, drug)?.id;
+  const choice = state.reminderChoices.find(
+    candidate =>
+      candidate.profileId === profileId &&
+      candidate.drug === drug &&
+      candidate.lastDoseId === lastDoseId,
+  );
+  return choice?.isEnabled ?? selectSettings(state).remindersByDefault;
+}

@@ -1,0 +1,138 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import {
+  BADGE_COUNT,
+  type DoseEntry,
+  type Drug,
+  type Episode,
+  type Profile,
+  type TemperatureEntry,
+} from '../../../shared/schemas';
+import { findPeakTemperature } from '../../temperature';
+import { flattenRecords } from '../records/collections';
+import {
+  compareStrings,
+  findProfile,
+  getEntryTime,
+  getProfileEpisodes,
+  isActive,
+} from '../records/queries';
+import type { RecordsState, RootState } from '../types';
+import { createKeyedSelector, createStableSelector } from './memoization';
+
+export type EpisodeSummary = {
+  peak: TemperatureEntry | null;
+  doseCounts: Record<Drug, number>;
+  lastEntryAtMs: number | null;
+};
+
+const NO_ENTRIES: never[] = [];
+
+const selectRecords = (state: RootState): RecordsState => state.records;
+
+/** In order of creation. */
+export const selectProfiles = (state: RootState): Profile[] =>
+  state.records.profiles;
+
+export function selectProfileById(
+  state: RootState,
+  profileId: string,
+): Profile | undefined {
+  return findProfile(state.records, profileId);
+}
+
+/** The lowest of the least used badge indexes. */
+export function selectNextBadgeIndex(state: RootState): number {
+  const useCounts = Array.from(
+    { length: BADGE_COUNT },
+    (_, index) =>
+      selectProfiles(state).filter(({ badgeIndex }) => badgeIndex === index)
+        .length,
+  );
+  return useCounts.indexOf(Math.min(...useCounts));
+}
+
+export function selectEpisodeById(
+  state: RootState,
+  episodeId: string,
+): Episode | undefined {
+  return state.records.episodesById[episodeId];
+}
+
+function sortNewestFirst(episodes: Episode[]): Episode[] {
+  return [...episodes].sort((left, right) =>
+    compareStrings(right.startedAt, left.startedAt),
+  );
+}
+
+const selectUnsortedEpisodes = createKeyedSelector((profileId: string) =>
+  createStableSelector(
+    [
+      state => state.records.episodeIdsByProfileId,
+      state => state.records.episodesById,
+    ],
+    (episodeIdsByProfileId, episodesById) =>
+      getProfileEpisodes({ episodeIdsByProfileId, episodesById }, profileId),
+  ),
+);
+
+/** Newest first, by start. */
+export const selectProfileEpisodes = createSelector(
+  [selectUnsortedEpisodes],
+  sortNewestFirst,
+);
+
+export const selectActiveEpisode = createSelector(
+  [selectUnsortedEpisodes],
+  episodes => episodes.find(isActive),
+);
+
+/** Everyone's, newest first, by start. */
+export const selectCompletedEpisodes = createStableSelector(
+  [state => state.records.episodesById],
+  episodesById =>
+    sortNewestFirst(
+      Object.values(episodesById).filter(episode => !isActive(episode)),
+    ),
+);
+
+/** Oldest first. */
+export function selectEpisodeDoses(
+  state: RootState,
+  episodeId: string,
+): DoseEntry[] {
+  return state.records.dosesByEpisodeId[episodeId] ?? NO_ENTRIES;
+}
+
+/** Oldest first. */
+export function selectEpisodeTemperatures(
+  state: RootState,
+  episodeId: string,
+): TemperatureEntry[] {
+  return state.records.temperaturesByEpisodeId[episodeId] ?? NO_ENTRIES;
+}
+
+export const selectEpisodeSummary = createSelector(
+  [selectEpisodeDoses, selectEpisodeTemperatures],
+  (doses, temperatures): EpisodeSummary => {
+    const countDoses = (drug: Drug): number =>
+      doses.filter(dose => dose.drug === drug).length;
+    const lastTimesMs = [...doses.slice(-1), ...temperatures.slice(-1)].map(
+      entry => Date.parse(getEntryTime(entry)),
+    );
+    return {
+      peak: findPeakTemperature(temperatures) ?? null,
+      doseCounts: {
+        paracetamol: countDoses('paracetamol'),
+        ibuprofen: countDoses('ibuprofen'),
+      },
+      lastEntryAtMs: lastTimesMs.length > 0 ? Math.max(...lastTimesMs) : null,
+    };
+  },
+);
+
+/** Copies every record, so it suits an export and not a render. */
+export const selectCollections = createSelector(
+  [selectRecords, (state: RootState) => state.products],
+  flattenRecords,
+);
