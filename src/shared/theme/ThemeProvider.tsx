@@ -1,0 +1,46 @@
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { createRequiredContext } from '../react/createRequiredContext';
+import { type Colors, darkColors, lightColors } from './colors';
+
+const LARGE_TEXT_SCALE = 1.3;
+
+export type Theme = {
+  colorScheme: 'light' | 'dark';
+  colors: Colors;
+  /** The multiplier that the entry point passed, applied on top of the system's own scaling. */
+  entryFontScale: number;
+  /** The system's scale × `entryFontScale`. */
+  fontScale: number;
+  /** True when rows must stack. */
+  isLargeText: boolean;
+};
+
+type Props = {
+  colorScheme: Theme['colorScheme'];
+  entryFontScale: number;
+  children: ReactNode;
+};
+
+const [ThemeContext, useTheme] = createRequiredContext<Theme>('ThemeProvider');
+export { useTheme };
+
+export function ThemeProvider({
+  colorScheme,
+  entryFontScale,
+  children,
+}: Props): ReactElement {
+  const fontScale = useWindowDimensions().fontScale * entryFontScale;
+  const theme = useMemo(
+    () => ({
+      colorScheme,
+      colors: colorScheme === 'dark' ? darkColors : lightColors,
+      entryFontScale,
+      fontScale,
+      isLargeText: fontScale > LARGE_TEXT_SCALE,
+    }),
+    [colorScheme, entryFontScale, fontScale],
+  );
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+}

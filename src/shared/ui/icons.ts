@@ -1,0 +1,93 @@
+import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import Ban from 'lucide-react-native/icons/ban';
+import Bell from 'lucide-react-native/icons/bell';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Calendar from 'lucide-react-native/icons/calendar';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import Clock from 'lucide-react-native/icons/clock';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Delete from 'lucide-react-native/icons/delete';
+import Download from 'lucide-react-native/icons/download';
+import FileText from 'lucide-react-native/icons/file-text';
+import Flag from 'lucide-react-native/icons/flag';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import History from 'lucide-react-native/icons/history';
+import Info from 'lucide-react-native/icons/info';
+import Lock from 'lucide-react-native/icons/lock';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Minus from 'lucide-react-native/icons/minus';
+import Moon from 'lucide-react-native/icons/moon';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Phone from 'lucide-react-native/icons/phone';
+import Pill from 'lucide-react-native/icons/pill';
+import Plus from 'lucide-react-native/icons/plus';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Scale from 'lucide-react-native/icons/scale';
+import Search from 'lucide-react-native/icons/search';
+import Settings from 'lucide-react-native/icons/settings';
+import Share from 'lucide-react-native/icons/share';
+import SquarePen from 'lucide-react-native/icons/square-pen';
+import Thermometer from 'lucide-react-native/icons/thermometer';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Upload from 'lucide-react-native/icons/upload';
+import User from 'lucide-react-native/icons/user';
+import Users from 'lucide-react-native/icons/users';
+import X from 'lucide-react-native/icons/x';
+
+export const icons = {
+  'arrow-down-up': ArrowDownUp,
+  'arrow-right-left': ArrowRightLeft,
+  ban: Ban,
+  bell: Bell,
+  'bell-ring': BellRing,
+  calendar: Calendar,
+  'chart-line': ChartLine,
+  check: Check,
+  'chevron-down': ChevronDown,
+  'chevron-left': ChevronLeft,
+  'chevron-right': ChevronRight,
+  'circle-alert': CircleAlert,
+  'circle-check': CircleCheck,
+  'circle-question-mark': CircleQuestionMark,
+  clock: Clock,
+  'cloud-off': CloudOff,
+  delete: Delete,
+  download: Download,
+  'file-text': FileText,
+  flag: Flag,
+  'heart-pulse': HeartPulse,
+  history: History,
+  info: Info,
+  lock: Lock,
+  'message-square-text': MessageSquareText,
+  minus: Minus,
+  moon: Moon,
+  pencil: Pencil,
+  phone: Phone,
+  pill: Pill,
+  plus: Plus,
+  'rotate-ccw': RotateCcw,
+  scale: Scale,
+  search: Search,
+  settings: Settings,
+  share: Share,
+  'square-pen': SquarePen,
+  thermometer: Thermometer,
+  'trash-2': Trash2,
+  'triangle-alert': TriangleAlert,
+  upload: Upload,
+  user: User,
+  users: Users,
+  x: X,
+};
+
+export type IconName = keyof typeof icons;

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+import { createStyles, radii, spacing } from '../../theme';
+
+export function Card({ style, ...viewProps }: ViewProps): ReactElement {
+  const styles = useStyles();
+  return <View {...viewProps} style={[styles.card, style]} />;
+}
+
+const useStyles = createStyles(({ colors, isLargeText }) => ({
+  card: {
+    gap: spacing.md,
+    paddingVertical: spacing.lg,
+    paddingHorizontal: isLargeText ? spacing.md : spacing.lg,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { createStyles, spacing } from '../../theme';
+
+export function Divider(): ReactElement {
+  return <View style={useStyles().divider} />;
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  divider: {
+    height: 1,
+    marginHorizontal: spacing.xl,
+    backgroundColor: colors.divider,
+  },
+}));

@@ -1,0 +1,114 @@
+import {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
+import {
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles, SCREEN_GUTTER, spacing } from '../../theme';
+import {
+  ScrollIntoViewContext,
+  useScrollIntoView,
+} from '../layout/scrollIntoView';
+import { SheetControlsContext } from './contexts';
+import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
+
+type Props = SheetHeaderProps & {
+  /** The main action. It stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** Makes dismissal ask first. */
+  hasUnsavedChanges?: boolean;
+  children?: ReactNode;
+};
+
+/** The root of every sheet's content. */
+export function SheetLayout({
+  footer,
+  hasUnsavedChanges = false,
+  children,
+  ...headerProps
+}: Props): ReactElement {
+  const styles = useStyles();
+  const bottomInset = Math.max(useSafeAreaInsets().bottom, spacing.md);
+  const controls = useContext(SheetControlsContext);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const viewportRef = useRef<View>(null);
+  const contentRef = useRef<View>(null);
+  const scrollIntoView = useScrollIntoView({
+    scrollRef,
+    viewportRef,
+    contentRef,
+  });
+
+  useEffect(() => {
+    controls?.setHasUnsavedChanges(hasUnsavedChanges);
+  }, [controls, hasUnsavedChanges]);
+
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={headerProps.title}
+      onAccessibilityEscape={controls?.requestDismissal}
+      style={styles.dialog}
+    >
+      <View
+        ref={viewportRef}
+        collapsable={false}
+        style={[styles.viewport, { bottom: footerHeight }]}
+      />
+      <BottomSheetScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+      >
+        <View
+          ref={contentRef}
+          collapsable={false}
+          style={[
+            styles.content,
+            { paddingBottom: footer ? footerHeight : bottomInset },
+          ]}
+        >
+          <SheetHeader {...headerProps} />
+          <ScrollIntoViewContext value={scrollIntoView}>
+            {children}
+          </ScrollIntoViewContext>
+        </View>
+      </BottomSheetScrollView>
+      {footer && (
+        <View
+          onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+          style={[styles.footer, { paddingBottom: bottomInset }]}
+        >
+          {footer}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  dialog: { flex: 1 },
+  viewport: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  content: { gap: spacing.md, paddingHorizontal: SCREEN_GUTTER },
+  // Absolute, because the sheet takes its height from the scroll view's content alone.
+  footer: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    gap: spacing.md,
+    paddingHorizontal: SCREEN_GUTTER,
+    paddingTop: spacing.md,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,108 @@
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+
+import {
+  createStyles,
+  durations,
+  radii,
+  SCREEN_GUTTER,
+  spacing,
+  TOUCH_TARGET,
+  useTheme,
+} from '../../theme';
+import { Touchable } from '../controls/Touchable';
+import { Icon } from '../Icon';
+import { Row } from '../layout/Row';
+import { Text } from '../Text';
+import { type ToastRecord, useToastRecords, useToasts } from './ToastProvider';
+
+export const TOAST_DURATION_MS = 5000;
+
+const ENTERING_ANIMATION = FadeInDown.duration(durations.normal);
+
+function Toast({ id, message, isError, onUndo }: ToastRecord): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { isLargeText } = useTheme();
+  const { dismissToast } = useToasts();
+
+  useEffect(() => {
+    const timeout = setTimeout(() => dismissToast(id), TOAST_DURATION_MS);
+    return () => clearTimeout(timeout);
+  }, [id, dismissToast]);
+
+  return (
+    <Animated.View entering={ENTERING_ANIMATION} style={styles.toast}>
+      <Row gap={0} stacking="stretch">
+        <Row style={styles.message}>
+          {!isLargeText && (
+            <Icon
+              name={isError ? 'circle-alert' : 'check'}
+              size={20}
+              color="surface"
+            />
+          )}
+          <Text weight="medium" color="surface">
+            {message}
+          </Text>
+        </Row>
+        {onUndo && (
+          <Touchable
+            label={t('undo')}
+            accessibilityHint={message}
+            onPress={() => {
+              dismissToast(id);
+              onUndo();
+            }}
+            style={styles.undo}
+          >
+            <Text variant="body" weight="bold" color="surface">
+              {t('undo')}
+            </Text>
+          </Touchable>
+        )}
+      </Row>
+    </Animated.View>
+  );
+}
+
+type Props = { bottomOffset: number };
+
+/** The newest toast is on top, so that an Undo button does not move when another toast arrives. */
+export function ToastHost({ bottomOffset }: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.host, { bottom: bottomOffset + spacing.sm }]}>
+      {useToastRecords().map(record => (
+        <Toast key={record.id} {...record} />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  host: {
+    position: 'absolute',
+    left: SCREEN_GUTTER,
+    right: SCREEN_GUTTER,
+    flexDirection: 'column-reverse',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  toast: { borderRadius: radii.control, backgroundColor: colors.textPrimary },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  undo: {
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.xl,
+  },
+}));
