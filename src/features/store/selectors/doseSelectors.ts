@@ -1,6 +1,12 @@
+import { shallowEqual } from 'react-redux';
+
 import { DAY_MS } from '../../../shared/datetime';
 import type { Drug, Product } from '../../../shared/schemas';
-import { calculateDoseStatus, findPreselectedProduct } from '../../dosing';
+import {
+  calculateDoseStatus,
+  type DoseStatus,
+  findPreselectedProduct,
+} from '../../dosing';
 import {
   findLastDose,
   getDoseGroups,
@@ -57,32 +63,46 @@ export function selectPreselectedProduct(
   drug: Drug,
 ): Product | null {
   const profile = selectProfileById(state, profileId);
+  return profile ? findPreselectedProduct(profile, drug, state.products) : null;
+}
+
+function isSameStatus(left?: DoseStatus, right?: DoseStatus): boolean {
   return (
-    (profile && findPreselectedProduct(profile, drug, state.products)) ?? null
+    shallowEqual(left?.limits, right?.limits) &&
+    shallowEqual({ ...left, limits: null }, { ...right, limits: null })
   );
 }
 
-/** `undefined` for an unknown `profileId`. */
+/** `undefined` for an unknown `profileId`. A minute tick that changes no field keeps the identity. */
 export const selectDoseStatus = createKeyedSelector(
   (profileId: string, drug: Drug) =>
     createStableSelector(
       [
         state => selectProfileById(state, profileId),
         state => selectRecentDoses(state, profileId),
+        state => selectLastDose(state, profileId, drug),
         state => selectPreselectedProduct(state, profileId, drug),
         selectNowMs,
         selectLocalDate,
       ],
-      (profile, doses, product, nowMs, localDate) =>
-        profile &&
-        calculateDoseStatus({
-          profile,
-          drug,
-          doses,
-          product,
-          nowMs,
-          localDate,
-        }),
+      (profile, recentDoses, lastDose, product, nowMs, localDate) => {
+        // `lastDoseAtMs` needs the last dose even when it is older than 24 h.
+        const isLastDoseOlder =
+          lastDose && !recentDoses.some(({ id }) => id === lastDose.id);
+        const doses = isLastDoseOlder ? [lastDose] : recentDoses;
+        return (
+          profile &&
+          calculateDoseStatus({
+            profile,
+            drug,
+            doses,
+            product,
+            nowMs,
+            localDate,
+          })
+        );
+      },
+      { memoizeOptions: { resultEqualityCheck: isSameStatus } },
     ),
 );
 

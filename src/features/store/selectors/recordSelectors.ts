@@ -121,7 +121,7 @@ export const selectEpisodeSummary = createSelector(
       entry => Date.parse(getEntryTime(entry)),
     );
     return {
-      peak: findPeakTemperature(temperatures) ?? null,
+      peak: findPeakTemperature(temperatures),
       doseCounts: {
         paracetamol: countDoses('paracetamol'),
         ibuprofen: countDoses('ibuprofen'),

@@ -39,12 +39,10 @@ export function invertProductChange(
       other => findOwnerId(state, other) === item.profileId,
     );
   const inverse = {
-    preselections: preselections
-      .filter(isRevertible)
-      .map(item => ({
-        ...item,
-        productId: findPreselectedId(stateBefore, item),
-      })),
+    preselections: preselections.filter(isRevertible).map(item => ({
+      ...item,
+      productId: findPreselectedId(stateBefore, item),
+    })),
   };
   if (
     !savedProduct ||

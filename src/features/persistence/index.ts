@@ -1,0 +1,3 @@
+export * from './context';
+export * from './createPersistence';
+export { type Documents, serializeDocuments } from './documents';
