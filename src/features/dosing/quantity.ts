@@ -8,7 +8,7 @@ const UNIT_STEPS = { tablet: 0.5, suppository: 1 } as const;
 /** The largest fraction of a dose that rounding to `COARSE_STEP_ML` may remove. */
 const MAX_ROUNDING_LOSS = 0.2;
 
-/** Removes binary floating-point error: 0.7 × 100 evaluates to 69.99999999999999. */
+/** Removes binary floating-point error: 2.3 × 100 evaluates to 229.99999999999997. */
 function removeFloatError(value: number): number {
   return roundToDecimals(value, 6);
 }
