@@ -1,7 +1,7 @@
 import moment from 'moment';
 
 import { i18n } from '../i18n';
-import { MINUTE_MS } from './instants';
+import { MINUTE_MS, truncateToMinute } from './instants';
 import { countDaysBetween, getAgeInMonths } from './localTime';
 
 type DurationStyle = 'short' | 'spoken';
@@ -30,13 +30,16 @@ export function formatDuration(
     .join(' ');
 }
 
-/** "25 min ago", or "just now" under a minute. */
+/**
+ * "25 min ago", or "just now" under a minute.
+ * Rounds down to the minute, so that an interval never appears complete early.
+ */
 export function formatElapsedTime(
   epochMs: number,
   nowMs: number,
   style: DurationStyle = 'short',
 ): string {
-  const elapsedMs = nowMs - epochMs;
+  const elapsedMs = truncateToMinute(nowMs - epochMs);
   return elapsedMs < MINUTE_MS
     ? i18n.t('format:justNow')
     : i18n.t('format:ago', { duration: formatDuration(elapsedMs, style) });

@@ -4,6 +4,9 @@ import type { DoseEntry, Drug, ProductForm, Strength } from '../schemas';
 
 const ACETAMINOPHEN_REGIONS = ['US', 'CA'];
 
+/** Syringes for infant drops have a mark at 1.875 ml. */
+const QUANTITY_DECIMAL_COUNT = 3;
+
 /** The name for titles and labels, with "acetaminophen" where packs use that name. */
 export function formatDrugName(drug: Drug, region: string): string {
   return drug === 'paracetamol' && ACETAMINOPHEN_REGIONS.includes(region)
@@ -24,7 +27,7 @@ export function formatMg(mg: number): string {
 export function formatQuantity(quantity: number, form: ProductForm): string {
   return i18n.t(`format:quantity.${form}`, {
     count: quantity,
-    value: formatNumber(quantity),
+    value: formatNumber(quantity, QUANTITY_DECIMAL_COUNT),
   });
 }
 
