@@ -4,7 +4,7 @@ import type { DoseEntry, Drug, ProductForm, Strength } from '../schemas';
 
 const ACETAMINOPHEN_REGIONS = ['US', 'CA'];
 
-/** Syringes for infant drops have a mark at 1.875 ml. */
+/** 75 mg of infant ibuprofen drops is 1.875 ml. */
 const QUANTITY_DECIMAL_COUNT = 3;
 
 /** The name for titles and labels, with "acetaminophen" where packs use that name. */
