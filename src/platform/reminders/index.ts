@@ -1,0 +1,1 @@
+export { createReminderScheduler } from './reminderScheduler';
