@@ -48,5 +48,10 @@ export function Screen({
 
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  gradient: { backgroundColor: colors.headerGradient[1] },
+  // The overlap hides the seam that a fractional height leaves above the children.
+  gradient: {
+    paddingBottom: 1,
+    marginBottom: -1,
+    backgroundColor: colors.headerGradient[1],
+  },
 }));

@@ -1,0 +1,51 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { Provider as StoreProvider } from 'react-redux';
+
+import { createPersistence, PersistenceContext } from '../features/persistence';
+import { createAppStore } from '../features/store';
+import { type Services, ServicesContext } from '../shared/services';
+import { AppContent } from './AppContent';
+import { AppThemeProvider } from './AppThemeProvider';
+import { ErrorBoundary } from './ErrorBoundary';
+import { Lifecycle } from './Lifecycle';
+
+type Props = {
+  services: Services;
+  /** Multiplies the type sizes, for a renderer that has no system font scale. */
+  fontScale?: number;
+};
+
+function scheduleAfterFrame(callback: () => void): void {
+  requestAnimationFrame(() => setTimeout(callback, 0));
+}
+
+export function App({ services, fontScale = 1 }: Props): ReactElement {
+  const [store] = useState(() => createAppStore(services));
+  const [persistence] = useState(() =>
+    createPersistence({ ...services, store, scheduleAfterFrame }),
+  );
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <KeyboardProvider>
+        <ServicesContext value={services}>
+          <StoreProvider store={store}>
+            <PersistenceContext value={persistence}>
+              <Lifecycle />
+              <AppThemeProvider fontScale={fontScale}>
+                <ErrorBoundary>
+                  <AppContent />
+                </ErrorBoundary>
+              </AppThemeProvider>
+            </PersistenceContext>
+          </StoreProvider>
+        </ServicesContext>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });
