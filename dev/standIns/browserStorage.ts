@@ -1,0 +1,28 @@
+import type { KeyValueStorage } from '../../src/shared/services';
+import { createMemoryStorage, type MemoryStorage } from './memoryStorage';
+
+const ITEM_KEY = 'feverDoseTracker';
+
+/** Keeps all values in one `localStorage` item, so that `setMany` stays atomic. */
+export function createBrowserStorage(): MemoryStorage {
+  const storage = createMemoryStorage(
+    JSON.parse(localStorage.getItem(ITEM_KEY) ?? '{}'),
+  );
+
+  function saveValues(): void {
+    localStorage.setItem(
+      ITEM_KEY,
+      JSON.stringify(Object.fromEntries(storage.values)),
+    );
+  }
+
+  const writeMethods: Pick<
+    KeyValueStorage,
+    'setMany' | 'removeMany' | 'clear'
+  > = {
+    setMany: entries => storage.setMany(entries).then(saveValues),
+    removeMany: keys => storage.removeMany(keys).then(saveValues),
+    clear: () => storage.clear().then(saveValues),
+  };
+  return { ...storage, ...writeMethods };
+}
