@@ -1,0 +1,5 @@
+export * from './geometry';
+export * from './ranges';
+export * from './selection';
+export * from './sparkline';
+export * from './types';

@@ -1,0 +1,2 @@
+export * from './Sparkline';
+export * from './TemperatureChart';
