@@ -12,6 +12,8 @@ import { WelcomeScreen } from '../../screens/welcome/WelcomeScreen';
 import type { RootRoutes } from '../../shared/navigation';
 import { useTheme } from '../../shared/theme';
 import { ToastHost } from '../../shared/ui';
+import { RemindersProvider } from '../RemindersProvider';
+import { useReminderPresses } from '../useReminderPresses';
 import { useUndoCancellation } from '../useUndoCancellation';
 import { STACK_OPTIONS } from './stackOptions';
 import { TabNavigator } from './TabNavigator';
@@ -46,6 +48,7 @@ export function RootNavigator(): ReactElement {
   );
 
   useUndoCancellation();
+  useReminderPresses(navigationRef, isDisclaimerAccepted);
 
   return (
     <NavigationContainer
@@ -53,15 +56,17 @@ export function RootNavigator(): ReactElement {
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={STACK_OPTIONS}>
-        {isDisclaimerAccepted ? (
-          <Stack.Screen name="Tabs">
-            {() => <TabNavigator onTabBarHeightChange={setTabBarHeight} />}
-          </Stack.Screen>
-        ) : (
-          <Stack.Screen name="Welcome" component={WelcomeScreen} />
-        )}
-      </Stack.Navigator>
+      <RemindersProvider>
+        <Stack.Navigator screenOptions={STACK_OPTIONS}>
+          {isDisclaimerAccepted ? (
+            <Stack.Screen name="Tabs">
+              {() => <TabNavigator onTabBarHeightChange={setTabBarHeight} />}
+            </Stack.Screen>
+          ) : (
+            <Stack.Screen name="Welcome" component={WelcomeScreen} />
+          )}
+        </Stack.Navigator>
+      </RemindersProvider>
       <ToastHost
         bottomOffset={
           isDisclaimerAccepted ? tabBarHeight : WELCOME_TOAST_OFFSET

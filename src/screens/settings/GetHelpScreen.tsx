@@ -1,7 +1,16 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { BackHeader, Screen } from '../../shared/ui';
+import { BackHeader, Screen, ScreenScroll } from '../../shared/ui';
+import { HelpGuide } from '../../widgets/guidance/HelpGuide';
 
 export function GetHelpScreen(): ReactElement {
-  return <Screen header={<BackHeader title="GetHelp" />}>{null}</Screen>;
+  const { t } = useTranslation('guidance');
+  return (
+    <Screen header={<BackHeader title={t('help.title')} />}>
+      <ScreenScroll>
+        <HelpGuide />
+      </ScreenScroll>
+    </Screen>
+  );
 }

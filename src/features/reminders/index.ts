@@ -1,0 +1,3 @@
+export * from './context';
+export * from './createReconciler';
+export { selectReminderTimeMs } from './selectors';

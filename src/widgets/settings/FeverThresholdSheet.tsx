@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  settingsChanged,
+  useAppDispatch,
+  useSettings,
+} from '../../features/store';
+import { ADVICE_RULES, formatTemperature } from '../../features/temperature';
+import { roundToDecimals } from '../../shared/numbers';
+import { FEVER_THRESHOLD_RANGE_CELSIUS } from '../../shared/schemas';
+import { createStyles, spacing } from '../../shared/theme';
+import {
+  announceMessage,
+  Button,
+  IconButton,
+  Row,
+  SheetLayout,
+  Text,
+} from '../../shared/ui';
+import { Footnote } from '../guidance/Footnote';
+
+const STEP_CELSIUS = 0.1;
+
+type Props = { onDone: () => void };
+
+/** Each step is saved at once, like the other settings. */
+export function FeverThresholdSheet({ onDone }: Props): ReactElement {
+  const { t } = useTranslation(['settings', 'common']);
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const { feverThresholdC, tempUnit } = useSettings();
+  const formatCelsius = (celsius: number): string =>
+    formatTemperature({ celsius }, tempUnit);
+
+  function saveThreshold(celsius: number): void {
+    const roundedCelsius = roundToDecimals(celsius, 1);
+    dispatch(settingsChanged({ feverThresholdC: roundedCelsius }));
+    announceMessage(formatCelsius(roundedCelsius));
+  }
+
+  return (
+    <SheetLayout
+      title={t('threshold.title')}
+      footer={<Button title={t('common:done')} onPress={onDone} />}
+    >
+      <Row style={styles.stepper}>
+        <IconButton
+          icon="minus"
+          label={t('threshold.lower')}
+          isDisabled={feverThresholdC <= FEVER_THRESHOLD_RANGE_CELSIUS.min}
+          style={styles.stepButton}
+          onPress={() => saveThreshold(feverThresholdC - STEP_CELSIUS)}
+        />
+        <Text variant="display" isCentered isTabular>
+          {formatCelsius(feverThresholdC)}
+        </Text>
+        <IconButton
+          icon="plus"
+          label={t('threshold.raise')}
+          isDisabled={feverThresholdC >= FEVER_THRESHOLD_RANGE_CELSIUS.max}
+          style={styles.stepButton}
+          onPress={() => saveThreshold(feverThresholdC + STEP_CELSIUS)}
+        />
+      </Row>
+      <View>
+        <Button
+          variant="tinted"
+          title={t('threshold.reset', {
+            temperature: formatCelsius(ADVICE_RULES.feverMinCelsius),
+          })}
+          onPress={() => saveThreshold(ADVICE_RULES.feverMinCelsius)}
+        />
+      </View>
+      <Footnote>{t('threshold.note')}</Footnote>
+    </SheetLayout>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  stepper: { justifyContent: 'space-between', padding: spacing.sm },
+  stepButton: { backgroundColor: colors.inputBackground },
+}));
