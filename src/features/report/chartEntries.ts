@@ -1,0 +1,38 @@
+import type { TemperatureEntry } from '../../shared/schemas';
+import type { ChartEntries, TimeRange } from '../chart';
+import { findPeakTemperature } from '../temperature';
+import { groupBy } from './groupBy';
+import type { ReportChart } from './types';
+
+/** More marks than this are slow to draw and cannot be told apart. */
+const MAX_CHART_ENTRY_COUNT = 400;
+const INTERVAL_COUNT = 100;
+
+function filterExtremes(temperatures: TemperatureEntry[]): TemperatureEntry[] {
+  const peak = findPeakTemperature(temperatures);
+  const lowest = temperatures.reduce((left, right) =>
+    right.celsius < left.celsius ? right : left,
+  );
+  return temperatures.filter(entry => entry === peak || entry === lowest);
+}
+
+/** Above `MAX_CHART_ENTRY_COUNT`, keeps only the highest and lowest reading of each interval of `range`. */
+export function selectChartEntries(
+  entries: ChartEntries,
+  range: TimeRange,
+): ReportChart {
+  const { temperatures, doses } = entries;
+  if (temperatures.length + doses.length <= MAX_CHART_ENTRY_COUNT) {
+    return { ...entries, range, isCondensed: false };
+  }
+  const intervalMs = (range.toMs - range.fromMs + 1) / INTERVAL_COUNT;
+  const intervals = groupBy(temperatures, ({ takenAt }) =>
+    Math.floor((Date.parse(takenAt) - range.fromMs) / intervalMs),
+  );
+  return {
+    temperatures: Array.from(intervals.values()).flatMap(filterExtremes),
+    doses: [],
+    range,
+    isCondensed: true,
+  };
+}

@@ -1,0 +1,142 @@
+import {
+  formatAge,
+  formatDate,
+  formatDateRange,
+  formatDuration,
+  getLocalDate,
+} from '../../shared/datetime';
+import {
+  formatInlineDrugName,
+  formatMg,
+  formatWeight,
+} from '../../shared/format';
+import { i18n } from '../../shared/i18n';
+import { type Drug, DRUGS } from '../../shared/schemas';
+import { formatTemperature } from '../temperature';
+import { formatInstant } from './formatRows';
+import { getDateRange } from './period';
+import type { Report } from './types';
+
+export type KeyFigure = { label: string; value: string; details: string[] };
+
+export type SummaryText = {
+  period: string;
+  age: string;
+  weight: string;
+  /** Null when the profile excludes no drug. */
+  exclusions: string | null;
+  episodeNote: string | null;
+  keyFigures: KeyFigure[];
+};
+
+/** Adds the age at `periodEndDate` where it differs from today's. */
+function formatAgeLine(
+  { profile, locale }: Report,
+  today: string,
+  periodEndDate: string,
+): string {
+  const age = formatAge(profile.birthDate, today);
+  const periodAge = formatAge(profile.birthDate, periodEndDate);
+  return i18n.t(age === periodAge ? 'report:age' : 'report:ageWithEarlier', {
+    age,
+    periodAge,
+    birthDate: formatDate(profile.birthDate, 'medium', locale),
+  });
+}
+
+/** Always includes kg, the unit of the mg/kg figures. */
+function formatWeightLine({ profile, settings, locale }: Report): string {
+  const weighedAtMs = Date.parse(profile.weightUpdatedAt);
+  const weighedDate = getLocalDate(weighedAtMs, locale.timeZone);
+  return i18n.t(`report:weight.${settings.weightUnit}`, {
+    kg: formatWeight(profile.weightKg, 'kg'),
+    lb: formatWeight(profile.weightKg, 'lb'),
+    date: formatDate(weighedDate, 'medium', locale),
+  });
+}
+
+function formatExclusions({ profile, locale }: Report): string | null {
+  const drugs = profile.excludedDrugs
+    .map(drug => formatInlineDrugName(drug, locale.region))
+    .join(', ');
+  return drugs ? i18n.t('report:exclusions', { drugs }) : null;
+}
+
+function formatPeak({ peak, settings, locale }: Report): KeyFigure {
+  const label = i18n.t('report:peak');
+  if (!peak) {
+    return { label, value: i18n.t('report:noReadings'), details: [] };
+  }
+  return {
+    label,
+    value: formatTemperature(peak, settings.tempUnit),
+    details: [formatInstant(Date.parse(peak.takenAt), locale)],
+  };
+}
+
+function formatPeriodDuration(report: Report, nowMs: number): KeyFigure {
+  const { period, chart, locale } = report;
+  const label = i18n.t('report:duration.label');
+  if (period.kind === 'dates') {
+    return {
+      label,
+      value: formatDuration(chart.range.toMs - chart.range.fromMs),
+      details: [i18n.t('report:duration.ofEntries')],
+    };
+  }
+  const startMs = Date.parse(period.episode.startedAt);
+  const { endedAt } = period.episode;
+  return {
+    label,
+    value: formatDuration((endedAt ? Date.parse(endedAt) : nowMs) - startMs),
+    details: [
+      i18n.t('report:duration.from', { time: formatInstant(startMs, locale) }),
+      endedAt
+        ? i18n.t('report:duration.to', {
+            time: formatInstant(Date.parse(endedAt), locale),
+          })
+        : i18n.t('report:duration.ongoing'),
+    ],
+  };
+}
+
+function formatLastDose(report: Report, drug: Drug): KeyFigure {
+  const { locale } = report;
+  const dose = report.lastDoses[drug];
+  const count = report.doseCounts[drug];
+  const label = i18n.t('report:lastDose.label', {
+    drug: formatInlineDrugName(drug, locale.region),
+  });
+  if (!dose) {
+    return { label, value: i18n.t('report:none'), details: [] };
+  }
+  return {
+    label,
+    value: formatMg(dose.mg),
+    details: [
+      formatInstant(Date.parse(dose.givenAt), locale),
+      count === 0
+        ? i18n.t('report:lastDose.beforePeriod')
+        : i18n.t('report:lastDose.periodCount', { count }),
+    ],
+  };
+}
+
+/** The only part of a report that depends on the current time. */
+export function formatSummary(report: Report, nowMs: number): SummaryText {
+  const { period, locale } = report;
+  const today = getLocalDate(nowMs, locale.timeZone);
+  const { startDate, endDate } = getDateRange(period, today, locale.timeZone);
+  return {
+    period: formatDateRange(startDate, endDate, 'medium', locale),
+    age: formatAgeLine(report, today, endDate),
+    weight: formatWeightLine(report),
+    exclusions: formatExclusions(report),
+    episodeNote: period.kind === 'episode' ? period.episode.note : null,
+    keyFigures: [
+      formatPeak(report),
+      formatPeriodDuration(report, nowMs),
+      ...DRUGS.map(drug => formatLastDose(report, drug)),
+    ],
+  };
+}
