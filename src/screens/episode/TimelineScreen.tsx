@@ -1,7 +1,62 @@
-import type { ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { BackHeader, Screen } from '../../shared/ui';
+import {
+  selectEpisodeById,
+  selectProfileById,
+  useAppSelector,
+} from '../../features/store';
+import type { EpisodeScreenProps } from '../../shared/navigation';
+import { useTheme } from '../../shared/theme';
+import { BackHeader, Button, IconButton, Screen } from '../../shared/ui';
+import { Timeline } from '../../widgets/timeline/Timeline';
 
-export function TimelineScreen(): ReactElement {
-  return <Screen header={<BackHeader title="Timeline" />}>{null}</Screen>;
+export function TimelineScreen({
+  navigation,
+  route,
+}: EpisodeScreenProps<'Timeline'>): ReactElement {
+  const { t } = useTranslation('timeline');
+  const { isLargeText } = useTheme();
+  const { episodeId } = route.params;
+  const episode = useAppSelector(state => selectEpisodeById(state, episodeId));
+  const profile = useAppSelector(
+    state => episode && selectProfileById(state, episode.profileId),
+  );
+  const isMissing = !episode;
+
+  useFocusEffect(
+    useCallback(() => {
+      if (isMissing) {
+        navigation.goBack();
+      }
+    }, [isMissing, navigation]),
+  );
+
+  if (!episode || !profile) {
+    return <Screen>{null}</Screen>;
+  }
+  const openReport = (): void => navigation.navigate('Report', { episodeId });
+  const reportButton = isLargeText ? (
+    <IconButton icon="file-text" label={t('report')} onPress={openReport} />
+  ) : (
+    <Button
+      variant="tinted"
+      icon="file-text"
+      title={t('report')}
+      onPress={openReport}
+    />
+  );
+  return (
+    <Screen
+      header={
+        <BackHeader
+          title={t('title', { name: profile.name })}
+          trailing={reportButton}
+        />
+      }
+    >
+      <Timeline episode={episode} profile={profile} />
+    </Screen>
+  );
 }

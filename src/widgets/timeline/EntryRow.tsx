@@ -1,0 +1,76 @@
+import { type ReactElement, useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useDeviceLocale, useSettings } from '../../features/store';
+import { formatTime } from '../../shared/datetime';
+import { createStyles, radii } from '../../shared/theme';
+import { Divider, Touchable } from '../../shared/ui';
+import { describeEntry } from './describeEntry';
+import { EntryContent } from './EntryContent';
+import type { EntryItem } from './listItems';
+import { SwipeToDelete } from './SwipeToDelete';
+import type { EntryActions } from './useEntryActions';
+
+type Props = EntryActions & { item: EntryItem; isReadOnly: boolean };
+
+/** One row of a day's card. The first and last row of the day draw the card's corners. */
+export function EntryRow({
+  item,
+  isReadOnly,
+  editEntry,
+  deleteEntry,
+}: Props): ReactElement {
+  const { t } = useTranslation(['timeline', 'common']);
+  const styles = useStyles();
+  const locale = useDeviceLocale();
+  const { entry } = item;
+  const description = describeEntry(entry, useSettings(), locale.region);
+  const { title, amount, status } = description;
+  const time = formatTime(item.epochMs, locale);
+  const content = <EntryContent {...description} entry={entry} time={time} />;
+  const handleDelete = useCallback(
+    () => deleteEntry(entry, t('entryDeleted', { entry: title, time })),
+    [deleteEntry, entry, t, title, time],
+  );
+
+  return (
+    <View
+      style={[
+        styles.row,
+        item.isFirstOfDay && styles.first,
+        item.isLastOfDay && styles.last,
+      ]}
+    >
+      {!item.isFirstOfDay && <Divider />}
+      {isReadOnly ? (
+        <View accessible>{content}</View>
+      ) : (
+        <SwipeToDelete resetKey={entry} onDelete={handleDelete}>
+          <Touchable
+            label={[title, amount, status?.title, time, entry.note]
+              .filter(Boolean)
+              .join(', ')}
+            accessibilityHint={t('editHint')}
+            accessibilityActions={[
+              { name: 'delete', label: t('common:delete') },
+            ]}
+            onAccessibilityAction={handleDelete}
+            onPress={() => editEntry(entry)}
+          >
+            {content}
+          </Touchable>
+        </SwipeToDelete>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: { backgroundColor: colors.surface, overflow: 'hidden' },
+  first: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  last: {
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
+}));

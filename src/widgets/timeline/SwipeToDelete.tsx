@@ -1,0 +1,95 @@
+import {
+  type ReactElement,
+  type ReactNode,
+  useLayoutEffect,
+  useMemo,
+} from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { createStyles, durations } from '../../shared/theme';
+import { Icon } from '../../shared/ui';
+
+const DELETE_DISTANCE = 88;
+const ACTIVATION_DISTANCE = 12;
+
+type Props = {
+  /** A change of identity moves the row back, because the list recycles this view for other entries. */
+  resetKey: unknown;
+  onDelete: () => void;
+  children: ReactNode;
+};
+
+/**
+ * Releasing a left swipe beyond `DELETE_DISTANCE` deletes; a shorter one moves the row back.
+ * The row never rests open. `withTiming` skips the motion under Reduce Motion.
+ */
+export function SwipeToDelete({
+  resetKey,
+  onDelete,
+  children,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const windowWidth = useWindowDimensions().width;
+  const offsetX = useSharedValue(0);
+
+  useLayoutEffect(() => offsetX.set(0), [offsetX, resetKey]);
+
+  const pan = useMemo(
+    () =>
+      Gesture.Pan()
+        .activeOffsetX(-ACTIVATION_DISTANCE)
+        .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+        .onUpdate(({ translationX }) => {
+          offsetX.set(Math.min(0, translationX));
+        })
+        .onEnd(({ translationX }, isReleased) => {
+          const timing = { duration: durations.fast };
+          if (isReleased && translationX <= -DELETE_DISTANCE) {
+            offsetX.set(
+              withTiming(-windowWidth, timing, () => scheduleOnRN(onDelete)),
+            );
+          } else {
+            offsetX.set(withTiming(0, timing));
+          }
+        }),
+    [offsetX, onDelete, windowWidth],
+  );
+  const rowStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: offsetX.get() }],
+  }));
+  // Hidden at rest, so that no red shows at the antialiased corners of the card.
+  const actionStyle = useAnimatedStyle(() => ({
+    opacity: offsetX.get() < 0 ? 1 : 0,
+  }));
+
+  return (
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <View collapsable={false}>
+        <Animated.View aria-hidden style={[styles.action, actionStyle]}>
+          <View style={styles.icon}>
+            <Icon name="trash-2" color="onGradient" />
+          </View>
+        </Animated.View>
+        <Animated.View style={[styles.row, rowStyle]}>{children}</Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  action: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    backgroundColor: colors.destructiveFill,
+  },
+  icon: { width: DELETE_DISTANCE, alignItems: 'center' },
+  row: { backgroundColor: colors.surface },
+}));
