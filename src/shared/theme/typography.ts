@@ -14,7 +14,7 @@ export type FontWeightName = keyof typeof fontWeights;
  * grow less, so that "Paracetamol" still fits on one line of a 320-point screen.
  */
 export const textVariants = {
-  display: { size: 48, lineHeight: 56, weight: 'bold', maxScale: 1.4 },
+  display: { size: 48, lineHeight: 54, weight: 'bold', maxScale: 1.4 },
   pageTitle: { size: 28, lineHeight: 34, weight: 'bold', maxScale: 1.6 },
   heading: { size: 24, lineHeight: 30, weight: 'bold', maxScale: 1.6 },
   title: { size: 18, lineHeight: 24, weight: 'semibold', maxScale: 2 },

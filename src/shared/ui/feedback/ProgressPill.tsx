@@ -32,6 +32,8 @@ export function ProgressPill({
   progress,
 }: Props): ReactElement {
   const { text, tint } = useTheme().colors.tones[tone];
+  // On the darker fill, the tone's own text colour falls below a contrast of 4.5.
+  const textColor = progress === undefined ? tone : 'textPrimary';
   return (
     <View style={[styles.pill, { backgroundColor: tint }]}>
       {progress !== undefined && (
@@ -42,7 +44,7 @@ export function ProgressPill({
       <Row stacking="start" style={styles.content}>
         <Row style={styles.title}>
           <Icon name={icon} size={18} color={tone} />
-          <Text weight="medium" color={tone}>
+          <Text weight="medium" color={textColor}>
             {title}
           </Text>
         </Row>
@@ -50,7 +52,7 @@ export function ProgressPill({
           <Text
             variant="title"
             weight="bold"
-            color={tone}
+            color={textColor}
             isTabular
             style={styles.value}
           >

@@ -43,6 +43,6 @@ export function BackHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { paddingRight: spacing.sm, paddingVertical: spacing.xs },
+  header: { paddingRight: spacing.sm, paddingBottom: spacing.xs },
   title: { flex: 1 },
 });

@@ -37,5 +37,5 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.headerGradient[1],
   },
   // The overlap hides the seam that a fractional height leaves under the curve.
-  curve: { height: CURVE_HEIGHT, marginTop: spacing.sm, marginBottom: -1 },
+  curve: { height: CURVE_HEIGHT, marginTop: 6, marginBottom: -1 },
 }));

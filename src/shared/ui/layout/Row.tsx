@@ -5,6 +5,8 @@ import { spacing, useTheme } from '../../theme';
 
 type Props = ViewProps & {
   gap?: number;
+  /** Between wrapped or stacked lines. It defaults to `gap`. */
+  rowGap?: number;
   /** At large text the children stack, either at their own width or at the full width. */
   stacking?: 'start' | 'stretch';
   wraps?: boolean;
@@ -12,6 +14,7 @@ type Props = ViewProps & {
 
 export function Row({
   gap = spacing.sm,
+  rowGap = gap,
   stacking,
   wraps = false,
   style,
@@ -22,7 +25,12 @@ export function Row({
   return (
     <View
       {...viewProps}
-      style={[direction, wraps && styles.wrapping, { gap }, style]}
+      style={[
+        direction,
+        wraps && styles.wrapping,
+        { columnGap: gap, rowGap },
+        style,
+      ]}
     />
   );
 }

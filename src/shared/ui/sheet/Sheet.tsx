@@ -9,7 +9,13 @@ import {
   useRef,
   useState,
 } from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { Easing, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -69,7 +75,7 @@ export function Sheet({
   }, [isClosing]);
 
   useEffect(() => {
-    if (!isTop) {
+    if (!isTop || Platform.OS !== 'android') {
       return;
     }
     const subscription = BackHandler.addEventListener(
