@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+
+import { needsLimitsChoice } from '../../features/dosing';
+import {
+  addProfile,
+  type ProfileFields,
+  updateProfile,
+  useAppDispatch,
+  useLocalDate,
+} from '../../features/store';
+import type { Profile, WeightUnit } from '../../shared/schemas';
+import { useToasts } from '../../shared/ui';
+import { useLimitsQuestion } from './useLimitsQuestion';
+import { useWeightQuestion } from './useWeightQuestion';
+
+type SaveProfile = (
+  fields: ProfileFields,
+  enteredUnit: WeightUnit,
+) => Promise<boolean>;
+
+/** Returns a function that asks the safety questions, then stores the person. It resolves with whether it stored. */
+export function useSaveProfile(profile: Profile | undefined): SaveProfile {
+  const { t } = useTranslation('profile');
+  const dispatch = useAppDispatch();
+  const today = useLocalDate();
+  const { showToast } = useToasts();
+  const askWeight = useWeightQuestion();
+  const askLimits = useLimitsQuestion();
+
+  return async (typedFields, enteredUnit) => {
+    const isWeightKnown =
+      profile?.weightKg === typedFields.weightKg &&
+      profile.birthDate === typedFields.birthDate;
+    const weightKg = isWeightKnown
+      ? typedFields.weightKg
+      : await askWeight(typedFields, enteredUnit);
+    if (weightKg === undefined) {
+      return false;
+    }
+
+    const weighedFields = { ...typedFields, weightKg };
+    const isAdultOverride = needsLimitsChoice(weighedFields, today)
+      ? await askLimits(weighedFields)
+      : weighedFields.isAdultOverride;
+    if (isAdultOverride === undefined) {
+      return false;
+    }
+
+    const fields = { ...weighedFields, isAdultOverride };
+    if (profile) {
+      dispatch(updateProfile(profile.id, fields));
+      showToast({ message: t('saved', { name: fields.name }) });
+    } else {
+      dispatch(addProfile(fields));
+    }
+    return true;
+  };
+}
