@@ -6,6 +6,7 @@ import {
   calculateDoseStatus,
   type DoseStatus,
   findPreselectedProduct,
+  needsLimitsChoice,
 } from '../../dosing';
 import {
   findLastDose,
@@ -93,7 +94,10 @@ export const selectDoseStatus = createKeyedSelector(
         return (
           profile &&
           calculateDoseStatus({
-            profile,
+            // Until the choice is made, the lower limits apply: people pour from the tile.
+            profile: needsLimitsChoice(profile, localDate)
+              ? { ...profile, isAdultOverride: false }
+              : profile,
             drug,
             doses,
             product,
