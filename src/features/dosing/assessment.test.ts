@@ -111,6 +111,12 @@ describe('window totals', () => {
     });
   });
 
+  test('exclude a large dose exactly 24 h after the candidate', () => {
+    const doses = createDosesAtHours([36], { mg: 1000 });
+
+    expect(assessCandidate({ doses }).windowTotalMg).toBe(240);
+  });
+
   test('never add doses that are 24 h apart', () => {
     const doses = createDosesAtHours([0, 24]);
 

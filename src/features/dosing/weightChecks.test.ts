@@ -18,9 +18,20 @@ describe('checkWeightPlausibility', () => {
   describe.each([
     ['at birth', 0, 2, 5],
     ['at 15 days, between two rows', 15, 2.3, 5.8],
+    ['at 1 month', 30, 2.7, 6.6],
+    ['at 2 months', 61, 3.4, 8],
+    ['at 3 months', 91, 4, 9],
+    ['at 6 months', 183, 5.1, 10.9],
     ['at 1 year', 365, 6.3, 13.3],
+    ['at 2 years', 730, 8.1, 17.1],
+    ['at 3 years', 1096, 9.6, 20.9],
     ['at 4 years', 1461, 10.9, 25.2],
     ['at 4.5 years, between two rows', 1643, 11.5, 27.3],
+    ['at 5 years', 1826, 12.1, 29.5],
+    ['at 6 years', 2191, 13.5, 33.4],
+    ['at 7 years', 2557, 14.8, 38.3],
+    ['at 8 years', 2922, 16.3, 44.1],
+    ['at 9 years', 3287, 18.1, 51.1],
     ['at 10 years', 3652, 20.3, 59.2],
   ])('%s', (_name, ageInDays, lowKg, highKg) => {
     test.each([lowKg, highKg])('accepts %d kg', weightKg => {
