@@ -1,7 +1,9 @@
 import { useMemo } from 'react';
 
 import { useSheets } from '../../shared/ui';
-import { DoseSheet, type DoseSheetRequest } from '../dose/DoseSheet';
+import type { DoseSheetRequest } from '../dose/doseDraft';
+import { DoseSheet } from '../dose/DoseSheet';
+import { useLimitsChoice } from '../dose/useLimitsChoice';
 import {
   TemperatureSheet,
   type TemperatureSheetRequest,
@@ -15,12 +17,16 @@ type EntrySheets = {
 /** Opens Log Dose and Log Temperature. A request with an `entry` edits it. */
 export function useEntrySheets(): EntrySheets {
   const { openSheet } = useSheets();
+  const ensureLimitsChoice = useLimitsChoice();
   return useMemo(
     () => ({
-      openDoseSheet(request) {
-        openSheet(close => <DoseSheet {...request} onDone={close} />, {
-          profileId: request.profileId,
-        });
+      async openDoseSheet(request) {
+        const { profileId, entry } = request;
+        if (entry || (await ensureLimitsChoice(profileId))) {
+          openSheet(close => <DoseSheet request={request} onDone={close} />, {
+            profileId,
+          });
+        }
       },
       openTemperatureSheet(request) {
         openSheet(close => <TemperatureSheet {...request} onDone={close} />, {
@@ -28,6 +34,6 @@ export function useEntrySheets(): EntrySheets {
         });
       },
     }),
-    [openSheet],
+    [openSheet, ensureLimitsChoice],
   );
 }

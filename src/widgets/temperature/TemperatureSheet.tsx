@@ -1,8 +1,42 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import {
+  deleteTemperature,
+  editTemperature,
+  logTemperature,
+  type RootState,
+  selectActiveEpisode,
+  selectEpisodeTemperatures,
+  selectNowMs,
+  selectProfileById,
+  selectSettings,
+  useAppSelector,
+  useDeviceLocale,
+  useNowMs,
+} from '../../features/store';
+import { formatTemperature } from '../../features/temperature';
+import { getAgeInMonths, getLocalDate } from '../../shared/datetime';
 import type { TemperatureEntry } from '../../shared/schemas';
-import { SheetLayout } from '../../shared/ui';
+import { Button } from '../../shared/ui';
+import { EditActions } from '../entry/EditActions';
+import { findEntryErrors, hasErrors } from '../entry/entryDraft';
+import { EntrySheetLayout } from '../entry/EntrySheetLayout';
+import { NoteField } from '../entry/NoteField';
+import { TimeField } from '../entry/TimeField';
+import { useEntryForm } from '../entry/useEntryForm';
+import { Keypad } from './Keypad';
+import { hasCompleteInteger } from './keypadInput';
+import { PresetChips } from './PresetChips';
+import { ReadingAdvice } from './ReadingAdvice';
+import {
+  createTemperatureDraft,
+  describeReadingError,
+  getOtherUnit,
+  parseDraftReading,
+  typeKey,
+} from './temperatureDraft';
+import { TemperatureReadout } from './TemperatureReadout';
 
 export type TemperatureSheetRequest = {
   profileId: string;
@@ -11,6 +45,136 @@ export type TemperatureSheetRequest = {
 
 type Props = TemperatureSheetRequest & { onDone: () => void };
 
-export function TemperatureSheet(_props: Props): ReactElement {
-  return <SheetLayout title={useTranslation().t('appName')} />;
+function selectLastReading(
+  state: RootState,
+  profileId: string,
+): TemperatureEntry | undefined {
+  const episode = selectActiveEpisode(state, profileId);
+  return episode && selectEpisodeTemperatures(state, episode.id).at(-1);
+}
+
+export function TemperatureSheet({
+  profileId,
+  entry,
+  onDone,
+}: Props): ReactElement | null {
+  const { t } = useTranslation(['temperature', 'common']);
+  const form = useEntryForm({
+    createDraft: state =>
+      createTemperatureDraft(profileId, selectSettings(state).tempUnit, entry),
+    isEditing: entry !== undefined,
+    onDone,
+  });
+  const { draft, initialDraft, submitCount, updateDraft } = form;
+  const nowMs = useNowMs();
+  const locale = useDeviceLocale();
+  const profile = useAppSelector(state =>
+    selectProfileById(state, draft.profileId),
+  );
+  const lastReading = useAppSelector(
+    state => entry ?? selectLastReading(state, profileId),
+  );
+  if (!profile) {
+    return null;
+  }
+
+  const { name } = profile;
+  const { text, unit } = draft;
+  const result = parseDraftReading(draft, entry);
+  const { reading } = result;
+  const errors = findEntryErrors(draft, initialDraft, {
+    profile,
+    nowMs,
+    locale,
+  });
+  const isComplete = hasCompleteInteger(text);
+  const readingError = isComplete || submitCount > 0 ? result.error : null;
+  const localDate = getLocalDate(draft.timeMs ?? nowMs, locale.timeZone);
+
+  function saveReading(): void {
+    const state = form.beginSubmit();
+    if (!state || !reading || hasErrors(errors)) {
+      return;
+    }
+    const input = {
+      ...reading,
+      profileId: draft.profileId,
+      takenAtMs: draft.timeMs ?? selectNowMs(state),
+      note: draft.note,
+    };
+    if (!entry) {
+      const temperature = formatTemperature(reading, initialDraft.unit);
+      const message = t('sheet.logged', { temperature, name });
+      form.commitChange(logTemperature(input), message);
+    } else {
+      const message = t('sheet.updated', { name });
+      form.commitChange(editTemperature(entry, input), message);
+    }
+  }
+
+  return (
+    <EntrySheetLayout
+      title={t('sheet.title', { name })}
+      profile={profile}
+      saveTitle={t('common:save')}
+      hasUnsavedChanges={form.hasUnsavedChanges}
+      onSave={saveReading}
+    >
+      <TemperatureReadout
+        {...{ text, unit, reading, submitCount }}
+        error={
+          readingError ? describeReadingError(readingError, unit) : undefined
+        }
+      />
+      {result.error === 'otherUnit' && (
+        <Button
+          variant="tinted"
+          title={t('sheet.useUnit', {
+            temperature: t(`value.${getOtherUnit(unit)}`, { value: text }),
+          })}
+          onPress={() => updateDraft({ unit: getOtherUnit(unit) })}
+        />
+      )}
+      {isComplete && (
+        <ReadingAdvice
+          result={result}
+          ageInMonths={getAgeInMonths(profile.birthDate, localDate)}
+        />
+      )}
+      <PresetChips
+        {...{ text, unit }}
+        lastReading={lastReading ?? null}
+        onSelect={preset => updateDraft({ text: preset, isTyped: false })}
+      />
+      <Keypad onPressKey={key => updateDraft(typeKey(draft, key))} />
+      <TimeField
+        label={t('sheet.timeLabel')}
+        isLabelHidden
+        timeMs={draft.timeMs}
+        error={errors.time}
+        submitCount={submitCount}
+        onChange={timeMs => updateDraft({ timeMs })}
+      />
+      <NoteField
+        note={draft.note}
+        error={errors.note}
+        submitCount={submitCount}
+        onChange={note => updateDraft({ note })}
+      />
+      {entry && (
+        <EditActions
+          ownerId={profileId}
+          profile={profile}
+          deleteLabel={t('sheet.deleteLabel')}
+          onMove={movedToId => updateDraft({ profileId: movedToId })}
+          onDelete={ownerName =>
+            form.commitChange(
+              deleteTemperature(entry),
+              t('sheet.deleted', { name: ownerName }),
+            )
+          }
+        />
+      )}
+    </EntrySheetLayout>
+  );
 }

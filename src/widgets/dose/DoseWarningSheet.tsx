@@ -1,0 +1,110 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppSelector } from '../../features/store';
+import type { FlagReason } from '../../shared/schemas';
+import {
+  Button,
+  Notice,
+  PromptSheet,
+  Text,
+  useAnnouncement,
+} from '../../shared/ui';
+import { WaitPill } from '../common/WaitPill';
+import { describeViolations } from './describeViolations';
+import type { DoseDraft, DoseSheetRequest } from './doseDraft';
+import { selectDoseReview } from './doseReview';
+
+/** "Log anyway" appears where Save was. It stays disabled for longer than a slow double tap takes. */
+export const LOG_ANYWAY_DELAY_MS = 800;
+
+type Props = {
+  draft: DoseDraft;
+  request: DoseSheetRequest;
+  /** Receives the reasons that the user overrode, or `undefined` for "Go back". */
+  onDone: (acceptedReasons: FlagReason[] | undefined) => void;
+};
+
+/** The blocking warning. It follows the clock, and closes once no reason is left. */
+export function DoseWarningSheet({
+  draft,
+  request,
+  onDone,
+}: Props): ReactElement | null {
+  const { t } = useTranslation('dose');
+  const [canOverride, setCanOverride] = useState(false);
+  const review = useAppSelector(state =>
+    selectDoseReview(state, draft, request),
+  );
+  const violations = review && describeViolations(review);
+  const isResolved = violations === null;
+  const urgentMessage = review?.assessment.isUrgent
+    ? t('warning.urgent', { name: review.profile.name })
+    : null;
+
+  useEffect(() => {
+    const timeout = setTimeout(() => setCanOverride(true), LOG_ANYWAY_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+  useEffect(() => {
+    if (isResolved) {
+      onDone(undefined);
+    }
+  }, [isResolved, onDone]);
+  useAnnouncement(
+    violations &&
+      [`${violations.title}.`, ...violations.paragraphs, urgentMessage]
+        .filter(Boolean)
+        .join(' '),
+  );
+
+  if (!review || !violations) {
+    return null;
+  }
+  const { lastDoseAtMs, nextAllowedAtMs } = review.status;
+  return (
+    <PromptSheet
+      icon="triangle-alert"
+      tone="danger"
+      title={violations.title}
+      message={violations.paragraphs.join('\n\n')}
+      buttons={
+        <>
+          <Button
+            title={t('warning.goBack')}
+            onPress={() => onDone(undefined)}
+          />
+          <Button
+            variant="danger"
+            title={t('warning.logAnyway')}
+            isDisabled={!canOverride}
+            onPress={() => onDone(review.assessment.reasons)}
+          />
+        </>
+      }
+    >
+      {lastDoseAtMs !== null && nextAllowedAtMs !== null && (
+        <>
+          {review.isAlreadyGiven && (
+            <Text variant="caption" color="textSecondary" isCentered>
+              {t('warning.countingThisDose')}
+            </Text>
+          )}
+          <WaitPill {...{ lastDoseAtMs, nextAllowedAtMs }} />
+        </>
+      )}
+      {urgentMessage ? (
+        <Notice
+          tone="danger"
+          icon="phone"
+          title={t('warning.urgentTitle')}
+          message={urgentMessage}
+        />
+      ) : (
+        <Text variant="caption" color="textSecondary" isCentered>
+          {t('warning.alreadyGiven')}
+        </Text>
+      )}
+    </PromptSheet>
+  );
+}

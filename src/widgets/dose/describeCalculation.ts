@@ -1,0 +1,44 @@
+import {
+  DRUG_RULES,
+  getDeliveredMg,
+  getQuantityForMg,
+  hasAdultLimits,
+} from '../../features/dosing';
+import { formatMg, formatWeight } from '../../shared/format';
+import { i18n } from '../../shared/i18n';
+import type { Strength } from '../../shared/schemas';
+import type { DoseReview } from './doseReview';
+
+function getCalculationKind(
+  review: DoseReview,
+): 'byWeight' | 'capped' | 'adult' {
+  const { profile, drug, localDate, weightKg, assessment } = review;
+  if (assessment.limits.singleMaxMg < DRUG_RULES[drug].adultSingleMg) {
+    return 'byWeight';
+  }
+  return hasAdultLimits({ ...profile, weightKg }, localDate)
+    ? 'adult'
+    : 'capped';
+}
+
+/** "15 mg per kg × 16 kg = 240 mg.", with "up to" when `strength` cannot deliver the dose exactly. */
+export function describeCalculation(
+  review: DoseReview,
+  strength: Strength | null,
+): string {
+  const { singleMaxMg } = review.assessment.limits;
+  const isRounded =
+    strength !== null &&
+    getDeliveredMg(getQuantityForMg(singleMaxMg, strength), strength) <
+      singleMaxMg;
+  const kind = getCalculationKind(review);
+  const mg = formatMg(singleMaxMg);
+  return i18n.t(`dose:calculation.${kind}`, {
+    mgPerKg: formatMg(DRUG_RULES[review.drug].singleMgPerKg),
+    weight: formatWeight(review.weightKg, 'kg'),
+    dose:
+      isRounded && kind !== 'capped'
+        ? i18n.t('dose:calculation.upTo', { mg })
+        : mg,
+  });
+}

@@ -1,0 +1,83 @@
+import { useEffect, useRef, useState } from 'react';
+import { shallowEqual } from 'react-redux';
+
+import {
+  type AppThunk,
+  refreshDevice,
+  type RootState,
+  selectProfileById,
+  type Undo,
+  useAppSelector,
+  useAppStore,
+} from '../../features/store';
+import { useUndoToast } from '../common/useUndoToast';
+import type { EntryDraft } from './entryDraft';
+
+type Options<Draft> = {
+  createDraft: (state: RootState) => Draft;
+  isEditing: boolean;
+  onDone: () => void;
+};
+
+export type EntryForm<Draft> = {
+  draft: Draft;
+  initialDraft: Draft;
+  submitCount: number;
+  /** A typed note, or any change to an existing entry. */
+  hasUnsavedChanges: boolean;
+  updateDraft(changes: Partial<Draft>): void;
+  /** Counts a submission and returns the state at the time of the tap, or `null` once a change is committed. */
+  beginSubmit(): RootState | null;
+  /** Dispatches `change`, closes the sheet and offers Undo. Only the first call has an effect. */
+  commitChange(change: AppThunk<Undo>, message: string): void;
+};
+
+/** The state of an entry sheet. It closes the sheet if the draft's profile is deleted. */
+export function useEntryForm<Draft extends EntryDraft>({
+  createDraft,
+  isEditing,
+  onDone,
+}: Options<Draft>): EntryForm<Draft> {
+  const store = useAppStore();
+  const showUndoToast = useUndoToast();
+  const [initialDraft] = useState(() => createDraft(store.getState()));
+  const [draft, setDraft] = useState(initialDraft);
+  const [submitCount, setSubmitCount] = useState(0);
+  const isCommittedRef = useRef(false);
+
+  const hasProfile = useAppSelector(
+    state => selectProfileById(state, draft.profileId) !== undefined,
+  );
+  useEffect(() => {
+    if (!hasProfile) {
+      onDone();
+    }
+  }, [hasProfile, onDone]);
+
+  return {
+    draft,
+    initialDraft,
+    submitCount,
+    hasUnsavedChanges: isEditing
+      ? !shallowEqual(draft, initialDraft)
+      : draft.note.trim() !== '',
+    updateDraft: changes => setDraft(current => ({ ...current, ...changes })),
+    beginSubmit() {
+      if (isCommittedRef.current) {
+        return null;
+      }
+      setSubmitCount(count => count + 1);
+      store.dispatch(refreshDevice());
+      return store.getState();
+    },
+    commitChange(change, message) {
+      if (isCommittedRef.current) {
+        return;
+      }
+      const undo = store.dispatch(change);
+      isCommittedRef.current = true;
+      onDone();
+      showUndoToast(message, undo);
+    },
+  };
+}
