@@ -6,16 +6,16 @@ import { deriveReminders, isReminderForDrug } from './deriveReminders';
 import { selectAreDosesComplete } from './selectors';
 
 /** Android's limit. iOS allows 64. */
-export const MAX_PENDING_COUNT = 50;
+const MAX_PENDING_COUNT = 50;
 
-export type SchedulerSnapshot = {
+type SchedulerSnapshot = {
   pending: Reminder[];
   delivered: Reminder[];
   nowMs: number;
 };
 
 /** Apply `idsToCancel` first: an id can be in both lists. */
-export type ReminderChanges = {
+type ReminderChanges = {
   idsToCancel: string[];
   remindersToSchedule: Reminder[];
 };

@@ -8,12 +8,11 @@ import {
   NORMAL_BAND_MIN_CELSIUS,
   VERY_HIGH_BAND_MIN_CELSIUS,
 } from '../../features/temperature';
-import { DAY_MS, formatDuration } from '../../shared/datetime';
 import type { TemperatureUnit } from '../../shared/schemas';
-import { Card } from '../../shared/ui';
-import { Footnote } from './Footnote';
 import { EmergencyCard } from './EmergencyCard';
-import { GuidanceList } from './GuidanceList';
+import { Footnote } from './Footnote';
+import { formatDays } from './formatRules';
+import { GuidanceCard } from './GuidanceCard';
 
 /** Most urgent first. The text of an item is at `guidance:help.<id>`. */
 const SECTIONS = [
@@ -62,11 +61,11 @@ const SECTIONS = [
 ] as const;
 
 /** The values that the texts interpolate, from the rules that trigger the advice. */
-function formatRuleValues(unit: TemperatureUnit) {
+function formatRuleValues(
+  unit: TemperatureUnit,
+): Record<string, string | number> {
   const formatCelsius = (celsius: number): string =>
     formatTemperature({ celsius }, unit);
-  const formatDays = (dayCount: number): string =>
-    formatDuration(dayCount * DAY_MS, 'spoken');
   return {
     youngInfantBelowMonths: ADVICE_RULES.youngInfantBelowMonths,
     infantBelowMonths: ADVICE_RULES.infantBelowMonths,
@@ -89,17 +88,16 @@ export function HelpGuide(): ReactElement {
     <>
       <EmergencyCard />
       {SECTIONS.map(section => (
-        <Card key={section.id}>
-          <GuidanceList
-            title={t(`section.${section.id}`)}
-            tone={section.tone}
-            items={section.items.map(({ id, icon }) => ({
-              icon,
-              title: t(`${id}.title`, values),
-              description: t(`${id}.description`, values),
-            }))}
-          />
-        </Card>
+        <GuidanceCard
+          key={section.id}
+          title={t(`section.${section.id}`)}
+          tone={section.tone}
+          items={section.items.map(({ id, icon }) => ({
+            icon,
+            title: t(`${id}.title`, values),
+            description: t(`${id}.description`, values),
+          }))}
+        />
       ))}
       <Footnote>{t('disclaimer')}</Footnote>
     </>

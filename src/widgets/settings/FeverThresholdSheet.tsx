@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import {
   settingsChanged,
@@ -20,6 +19,7 @@ import {
   Text,
 } from '../../shared/ui';
 import { Footnote } from '../guidance/Footnote';
+import { BandScale } from './BandScale';
 
 const STEP_CELSIUS = 0.1;
 
@@ -64,16 +64,15 @@ export function FeverThresholdSheet({ onDone }: Props): ReactElement {
           onPress={() => saveThreshold(feverThresholdC + STEP_CELSIUS)}
         />
       </Row>
-      <View>
-        <Button
-          variant="tinted"
-          title={t('threshold.reset', {
-            temperature: formatCelsius(ADVICE_RULES.feverMinCelsius),
-          })}
-          onPress={() => saveThreshold(ADVICE_RULES.feverMinCelsius)}
-        />
-      </View>
+      <BandScale />
       <Footnote>{t('threshold.note')}</Footnote>
+      <Button
+        variant="tinted"
+        title={t('threshold.reset', {
+          temperature: formatCelsius(ADVICE_RULES.feverMinCelsius),
+        })}
+        onPress={() => saveThreshold(ADVICE_RULES.feverMinCelsius)}
+      />
     </SheetLayout>
   );
 }

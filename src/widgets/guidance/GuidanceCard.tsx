@@ -1,10 +1,17 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { spacing, type ToneName, useTheme } from '../../shared/theme';
-import { Fill, IconBadge, type IconName, Row, Text } from '../../shared/ui';
+import {
+  Card,
+  Fill,
+  IconBadge,
+  type IconName,
+  Row,
+  Text,
+} from '../../shared/ui';
 
-export type GuidanceItem = {
+type GuidanceItem = {
   icon: IconName;
   title: string;
   description: string;
@@ -13,10 +20,10 @@ export type GuidanceItem = {
 type Props = { title: string; tone: ToneName; items: GuidanceItem[] };
 
 /** A heading in `tone` above points that each have an icon, a title and one sentence. */
-export function GuidanceList({ title, tone, items }: Props): ReactElement {
+export function GuidanceCard({ title, tone, items }: Props): ReactElement {
   const { isLargeText } = useTheme();
   return (
-    <View style={styles.list}>
+    <Card style={styles.card}>
       <Text role="heading" variant="title" color={tone}>
         {title}
       </Text>
@@ -29,11 +36,11 @@ export function GuidanceList({ title, tone, items }: Props): ReactElement {
           </Fill>
         </Row>
       ))}
-    </View>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.lg, padding: spacing.xs },
+  card: { gap: spacing.lg, paddingVertical: spacing.xl },
   item: { alignItems: 'flex-start' },
 });
