@@ -1,4 +1,3 @@
-import type { TemperatureEntry } from '../../shared/schemas';
 import type { ChartEntries, TimeRange } from '../chart';
 import { findPeakTemperature } from '../temperature';
 import { groupBy } from './groupBy';
@@ -8,15 +7,7 @@ import type { ReportChart } from './types';
 const MAX_CHART_ENTRY_COUNT = 400;
 const INTERVAL_COUNT = 100;
 
-function filterExtremes(temperatures: TemperatureEntry[]): TemperatureEntry[] {
-  const peak = findPeakTemperature(temperatures);
-  const lowest = temperatures.reduce((left, right) =>
-    right.celsius < left.celsius ? right : left,
-  );
-  return temperatures.filter(entry => entry === peak || entry === lowest);
-}
-
-/** Above `MAX_CHART_ENTRY_COUNT`, keeps only the highest and lowest reading of each interval of `range`. */
+/** Above `MAX_CHART_ENTRY_COUNT`, keeps only the highest reading of each interval of `range`. */
 export function selectChartEntries(
   entries: ChartEntries,
   range: TimeRange,
@@ -30,7 +21,9 @@ export function selectChartEntries(
     Math.floor((Date.parse(takenAt) - range.fromMs) / intervalMs),
   );
   return {
-    temperatures: Array.from(intervals.values()).flatMap(filterExtremes),
+    temperatures: Array.from(intervals.values()).flatMap(
+      interval => findPeakTemperature(interval) ?? [],
+    ),
     doses: [],
     range,
     isCondensed: true,

@@ -1,5 +1,5 @@
 import { DAY_MS } from '../../shared/datetime';
-import { type DoseEntry, FLAG_REASONS } from '../../shared/schemas';
+import type { DoseEntry } from '../../shared/schemas';
 import { assessStoredDose } from '../dosing';
 import { groupBy } from './groupBy';
 import type { FlaggedDose } from './types';
@@ -21,28 +21,4 @@ export function assessFlaggedDoses(
       );
       return { dose, assessment: assessStoredDose(dose, nearbyDoses) };
     });
-}
-
-/** Lower is more severe: urgent doses, then the order of `FLAG_REASONS`. */
-function getSeverityRank({ dose, assessment }: FlaggedDose): number {
-  return assessment.isUrgent
-    ? -1
-    : FLAG_REASONS.findIndex(reason => reason === dose.flagReason);
-}
-
-/** Separates the `count` most severe doses from the rest; a tie prefers the later dose. Both lists stay oldest first. */
-export function splitBySeverity(
-  flaggedDoses: readonly FlaggedDose[],
-  count: number,
-): { mostSevere: FlaggedDose[]; remaining: FlaggedDose[] } {
-  const selection = new Set(
-    [...flaggedDoses]
-      .reverse()
-      .sort((left, right) => getSeverityRank(left) - getSeverityRank(right))
-      .slice(0, count),
-  );
-  return {
-    mostSevere: flaggedDoses.filter(flagged => selection.has(flagged)),
-    remaining: flaggedDoses.filter(flagged => !selection.has(flagged)),
-  };
 }

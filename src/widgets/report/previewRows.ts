@@ -44,7 +44,7 @@ export function createPreviewRows(report: Report): PreviewRow[] {
       flagged,
     })),
     createHeading(i18n.t('report:totals.title'), formatTotalsNote(report)),
-    ...days.map((day): PreviewRow => ({
+    ...[...days].reverse().map((day): PreviewRow => ({
       kind: 'totals',
       key: `totals-${day.date}`,
       day,

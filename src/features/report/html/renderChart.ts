@@ -1,6 +1,4 @@
-import { formatDrugName } from '../../../shared/format';
 import { i18n } from '../../../shared/i18n';
-import { DRUGS } from '../../../shared/schemas';
 import { lightColors } from '../../../shared/theme/colors';
 import {
   type ChartBand,
@@ -9,12 +7,12 @@ import {
   computeChartGeometry,
   type DoseMarker,
 } from '../../chart';
-import { formatTemperature } from '../../temperature';
 import type { Report } from '../types';
 import { html, type Markup } from './markup';
+import { renderChartLegend } from './renderChartLegend';
 
 /** In CSS pixels. The width is that of an A4 page inside its margins. */
-const CHART_SIZE = { width: 696, height: 240, fontSize: 10 };
+const CHART_SIZE = { width: 696, height: 210, fontSize: 10 };
 const MAX_POINT_RADIUS = 3;
 
 const { textPrimary, textSecondary, iconMuted, surface, tones } = lightColors;
@@ -99,51 +97,6 @@ function renderMarker(marker: DoseMarker): Markup {
     }`;
 }
 
-function renderLineKey(className: string, text: string): Markup {
-  return html`<span
-    ><svg width="20" height="6">${renderPath('M1,3H19', className)}</svg
-    >${text}</span
-  >`;
-}
-
-function renderLetterKey(letter: string, text: string): Markup {
-  return html`<span><strong>${letter}</strong> ${text}</span>`;
-}
-
-/** Explains only the marks that `geometry` contains. */
-function renderLegend(
-  { points, gapPath, markers }: ChartGeometry,
-  { settings, locale }: Report,
-): Markup {
-  const unit = i18n.t(`format:temperatureUnit.${settings.tempUnit}`);
-  const temperature = formatTemperature(
-    { celsius: settings.feverThresholdC },
-    settings.tempUnit,
-  );
-  const drugs = DRUGS.filter(drug => markers.some(item => item.drug === drug));
-  const keys = [
-    points.length > 0 &&
-      renderLineKey('line', i18n.t('report:chart.temperature', { unit })),
-    gapPath !== '' && renderLineKey('gap', i18n.t('report:chart.gap')),
-    renderLineKey(
-      'threshold',
-      i18n.t('report:chart.threshold', { temperature }),
-    ),
-    ...drugs.map(drug =>
-      renderLetterKey(
-        i18n.t(`format:drugInitial.${drug}`),
-        formatDrugName(drug, locale.region),
-      ),
-    ),
-    markers.some(marker => marker.flag) &&
-      renderLetterKey(
-        i18n.t('chart:flagSymbol'),
-        i18n.t('report:chart.flagged'),
-      ),
-  ];
-  return html`<figcaption class="legend">${keys}</figcaption>`;
-}
-
 function renderChartStyles({
   fontSize,
   markerFontSize,
@@ -223,6 +176,6 @@ export function renderChart(report: Report): Markup {
       ${renderReadings(geometry)} ${markers.map(renderMarker)}
     </svg>
     ${chart.isCondensed && html`<p class="caption">${i18n.t('report:chart.condensed')}</p>`}
-    ${renderLegend(geometry, report)}
+    ${renderChartLegend(geometry, report)}
   </figure>`;
 }

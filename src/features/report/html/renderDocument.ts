@@ -1,6 +1,5 @@
 import { i18n } from '../../../shared/i18n';
 import type { PageSize } from '../../../shared/services';
-import { splitBySeverity } from '../flaggedDoses';
 import { formatConventions, formatTotalsNote } from '../formatFootnotes';
 import { formatInstant } from '../formatRows';
 import { formatSummary, type KeyFigure } from '../formatSummary';
@@ -13,9 +12,7 @@ import {
   renderFlaggedTable,
   renderTotalsTable,
 } from './renderTables';
-
-/** The flagged entries precede the daily totals. This limit leaves room for both on page one. */
-const MAX_FIRST_PAGE_FLAGGED_COUNT = 5;
+import { splitBySeverity } from './splitBySeverity';
 
 type DocumentOptions = { title: string; pageSize: PageSize; nowMs: number };
 
@@ -44,9 +41,9 @@ function renderSummary(report: Report, nowMs: number): Markup {
         <p>${period}</p>
       </div>
     </header>
+    <dl class="key-figures">${keyFigures.map(renderKeyFigure)}</dl>
     <p class="caption">${origin}<br />${formatConventions(report)}</p>
-    ${episodeNote && html`<div class="episode-note"><strong>${i18n.t('report:episodeNote')}</strong>${renderUserText(episodeNote)}</div>`}
-    <dl class="key-figures">${keyFigures.map(renderKeyFigure)}</dl>`;
+    ${episodeNote && html`<div class="episode-note"><strong>${i18n.t('report:episodeNote')}</strong>${renderUserText(episodeNote)}</div>`}`;
 }
 
 function renderSection(title: string, content: Markup): Markup {
@@ -75,10 +72,7 @@ export function renderDocument(
   report: Report,
   { title, pageSize, nowMs }: DocumentOptions,
 ): string {
-  const { mostSevere, remaining } = splitBySeverity(
-    report.flaggedDoses,
-    MAX_FIRST_PAGE_FLAGGED_COUNT,
-  );
+  const { mostSevere, remaining } = splitBySeverity(report.flaggedDoses);
   const sections = [
     renderSection(i18n.t('report:chart.title'), renderChart(report)),
     renderSection(
@@ -95,7 +89,7 @@ export function renderDocument(
         i18n.t('report:flagged.remainingTitle'),
         renderFlaggedTable(remaining, report.locale),
       ),
-    renderSection(i18n.t('report:entries.title'), renderEntriesTable(report)),
+    renderEntriesTable(report),
   ];
   return html`<!DOCTYPE html>
     <html lang="${i18n.language}">

@@ -75,6 +75,9 @@ export function renderStyles(pageSize: PageSize): Markup {
       font-size: 7.5pt;
       color: ${textSecondary};
     }
+    h2 + .caption {
+      break-after: avoid;
+    }
     .danger {
       color: ${danger.text};
     }
@@ -161,7 +164,7 @@ export function renderStyles(pageSize: PageSize): Markup {
     }
     th,
     td {
-      padding: 2.5pt 5pt;
+      padding: 2pt 5pt;
       border-bottom: 0.5pt solid ${progressTrack};
       text-align: left;
       vertical-align: top;
@@ -180,14 +183,22 @@ export function renderStyles(pageSize: PageSize): Markup {
       break-after: avoid;
       background: ${progressTrack};
     }
-    .running-name th {
-      padding: 0 5pt;
+    .entries {
+      margin-top: 12pt;
+    }
+    .running-head > * {
+      padding: 0 0 3pt;
       border: 0;
+      vertical-align: baseline;
+    }
+    .running-head h2 {
+      margin: 0;
+    }
+    .running-head .user-text {
       color: ${textSecondary};
-      font-weight: 400;
+      text-align: right;
     }
     .flagged td:first-child {
-      box-sizing: border-box;
       border-left: 2.5pt solid ${danger.text};
     }
   </style>`;

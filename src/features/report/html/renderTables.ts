@@ -49,7 +49,7 @@ export function renderFlaggedTable(
   locale: DeviceLocale,
 ): Markup {
   return html`<table>
-    ${renderColumns([23, 21, 56])}
+    ${renderColumns([24, 20, 56])}
     <thead>
       <tr>
         <th>${i18n.t('report:entries.time')}</th>
@@ -80,6 +80,7 @@ function renderTotalsRow(day: ReportDay, { settings, locale }: Report): Markup {
   </tr>`;
 }
 
+/** Newest first, so that page one holds the latest days of a long period. */
 export function renderTotalsTable(report: Report): Markup {
   const drugHeadings = DRUGS.map(
     drug =>
@@ -97,7 +98,7 @@ export function renderTotalsTable(report: Report): Markup {
       </tr>
     </thead>
     <tbody>
-      ${report.days.map(day => renderTotalsRow(day, report))}
+      ${report.days.map(day => renderTotalsRow(day, report)).reverse()}
     </tbody>
   </table>`;
 }
@@ -125,13 +126,14 @@ function renderDayEntries(day: ReportDay, report: Report): Markup {
   </tbody>`;
 }
 
-/** The head repeats on every page, so it holds the name, which identifies a loose sheet. */
+/** The head repeats on every page, so it holds the title and the name, which identifies a loose sheet. */
 export function renderEntriesTable(report: Report): Markup {
-  return html`<table>
-    ${renderColumns([10, 14, 31, 45])}
+  return html`<table class="entries">
+    ${renderColumns([10, 13, 29, 48])}
     <thead>
-      <tr class="running-name">
-        <th colspan="4">${renderUserText(report.profile.name)}</th>
+      <tr class="running-head">
+        <th colspan="2"><h2>${i18n.t('report:entries.title')}</h2></th>
+        <td colspan="2">${renderUserText(report.profile.name)}</td>
       </tr>
       <tr>
         <th>${i18n.t('report:entries.time')}</th>
