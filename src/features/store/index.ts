@@ -14,6 +14,7 @@ export {
 } from './actions';
 export * from './createAppStore';
 export * from './hooks';
+export * from './merge';
 export { buildRecordsState, flattenRecords } from './records/collections';
 export * from './selectors/appSelectors';
 export * from './selectors/doseSelectors';
@@ -35,6 +36,8 @@ export * from './thunks/reminderThunks';
 export * from './thunks/temperatureThunks';
 export type {
   AppThunk,
+  DeviceState,
+  Entry,
   RecordsState,
   RootState,
   StorageStatus,

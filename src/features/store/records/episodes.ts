@@ -78,9 +78,15 @@ function moveEntries<E extends Entry>(
 }
 
 /** Idempotent, so that a repeated import does not repeat the text. */
-function joinNotes(first: string | null, second: string | null): string | null {
+export function joinNotes(
+  first: string | null,
+  second: string | null,
+): string | null {
   if (!first || !second) {
     return first || second;
+  }
+  if (second.includes(first)) {
+    return second;
   }
   return first.includes(second)
     ? first

@@ -58,10 +58,11 @@ export function refreshFlags(
     fromMs - DAY_MS,
     toMs + DAY_MS,
   );
-  for (const dose of findReflaggedDoses(doses, fromMs, toMs)) {
-    const index = records.dosesByEpisodeId[dose.episodeId]!.findIndex(
-      ({ id }) => id === dose.id,
-    );
-    draft.dosesByEpisodeId[dose.episodeId]![index] = dose;
+  const reflaggedDoses = findReflaggedDoses(doses, fromMs, toMs);
+  const reflaggedById = new Map(reflaggedDoses.map(dose => [dose.id, dose]));
+  for (const episodeId of new Set(reflaggedDoses.map(dose => dose.episodeId))) {
+    draft.dosesByEpisodeId[episodeId] = records.dosesByEpisodeId[
+      episodeId
+    ]!.map(dose => reflaggedById.get(dose.id) ?? dose);
   }
 }

@@ -1,14 +1,27 @@
 import { toTimestamp } from '../../../shared/datetime';
-import type {
-  DoseEntry,
-  Drug,
-  Episode,
-  Profile,
+import {
+  BADGE_COUNT,
+  type DoseEntry,
+  type Drug,
+  type Episode,
+  type Profile,
 } from '../../../shared/schemas';
 import type { Entry, EntryGroups, RecordsState } from '../types';
 
 export function compareStrings(left: string, right: string): number {
   return Number(left > right) - Number(left < right);
+}
+
+/** Compares two lists of equal length by their first differing item. */
+export function compareKeys(
+  left: (string | number)[],
+  right: (string | number)[],
+): number {
+  const index = left.findIndex((key, keyIndex) => key !== right[keyIndex]);
+  if (index === -1) {
+    return 0;
+  }
+  return left[index]! > right[index]! ? 1 : -1;
 }
 
 export function getEntryTime(entry: Entry): string {
@@ -25,6 +38,16 @@ export function findProfile(
   profileId: string,
 ): Profile | undefined {
   return records.profiles.find(profile => profile.id === profileId);
+}
+
+/** The lowest of the least used badge indexes. */
+export function findLeastUsedBadgeIndex(profiles: Profile[]): number {
+  const useCounts = Array.from(
+    { length: BADGE_COUNT },
+    (_, index) =>
+      profiles.filter(({ badgeIndex }) => badgeIndex === index).length,
+  );
+  return useCounts.indexOf(Math.min(...useCounts));
 }
 
 export function getProfileEpisodes(

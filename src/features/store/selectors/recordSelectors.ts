@@ -1,7 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import {
-  BADGE_COUNT,
   type DoseEntry,
   type Drug,
   type Episode,
@@ -12,6 +11,7 @@ import { findPeakTemperature } from '../../temperature';
 import { flattenRecords } from '../records/collections';
 import {
   compareStrings,
+  findLeastUsedBadgeIndex,
   findProfile,
   getEntryTime,
   getProfileEpisodes,
@@ -41,15 +41,8 @@ export function selectProfileById(
   return findProfile(state.records, profileId);
 }
 
-/** The lowest of the least used badge indexes. */
 export function selectNextBadgeIndex(state: RootState): number {
-  const useCounts = Array.from(
-    { length: BADGE_COUNT },
-    (_, index) =>
-      selectProfiles(state).filter(({ badgeIndex }) => badgeIndex === index)
-        .length,
-  );
-  return useCounts.indexOf(Math.min(...useCounts));
+  return findLeastUsedBadgeIndex(selectProfiles(state));
 }
 
 export function selectEpisodeById(

@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../../shared/datetime';
 import { DRUGS, type Profile, profileSchema } from '../../../shared/schemas';
 import { profileAdded, profileDeleted, profileUpdated } from '../actions';
 import {
@@ -54,11 +55,19 @@ function hasSameFields(left: Profile, right: Profile): boolean {
   );
 }
 
+/** An import rejects a weight dated over a day ahead, so a new weight must not inherit such a date. */
+function createWeightTimestamp(previous: string): AppThunk<string> {
+  return (dispatch, _getState, { clock }) => {
+    const isFarAhead = Date.parse(previous) > clock.getNowMs() + DAY_MS;
+    return dispatch(createTimestamp(isFarAhead ? undefined : previous));
+  };
+}
+
 function saveProfile(profile: Profile, isWeightCurrent: boolean): AppThunk {
   return dispatch => {
     const updatedAt = dispatch(createTimestamp(profile.updatedAt));
     const weightUpdatedAt = isWeightCurrent
-      ? dispatch(createTimestamp(profile.weightUpdatedAt))
+      ? dispatch(createWeightTimestamp(profile.weightUpdatedAt))
       : profile.weightUpdatedAt;
     dispatch(
       profileUpdated(

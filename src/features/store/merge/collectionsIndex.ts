@@ -1,0 +1,48 @@
+import type { Collections, Episode, Profile } from '../../../shared/schemas';
+import type { Entry } from '../types';
+
+export type CollectionsIndex = Collections & {
+  profilesById: Map<string, Profile>;
+  episodesById: Map<string, Episode>;
+  entriesById: Map<string, Entry>;
+  entriesByEpisodeId: Map<string, Entry[]>;
+};
+
+export function indexById<Item extends { id: string }>(
+  items: Item[],
+): Map<string, Item> {
+  return new Map(items.map(item => [item.id, item]));
+}
+
+export function groupByKey<Item>(
+  items: Item[],
+  getKey: (item: Item) => string,
+): Map<string, Item[]> {
+  const groups = new Map<string, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key) ?? [];
+    group.push(item);
+    groups.set(key, group);
+  }
+  return groups;
+}
+
+export function indexCollections(collections: Collections): CollectionsIndex {
+  const entries = [...collections.doses, ...collections.temperatures];
+  return {
+    ...collections,
+    profilesById: indexById(collections.profiles),
+    episodesById: indexById(collections.episodes),
+    entriesById: indexById(entries),
+    entriesByEpisodeId: groupByKey(entries, entry => entry.episodeId),
+  };
+}
+
+/** The episode of `entry` must be in `index`. */
+export function getOwnerId(
+  index: Pick<CollectionsIndex, 'episodesById'>,
+  entry: Entry,
+): string {
+  return index.episodesById.get(entry.episodeId)!.profileId;
+}

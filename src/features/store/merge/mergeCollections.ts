@@ -1,0 +1,101 @@
+import type { Collections, Episode } from '../../../shared/schemas';
+import { buildRecordsState } from '../records/collections';
+import type { Entry, RootState } from '../types';
+import {
+  type CollectionsIndex,
+  getOwnerId,
+  indexCollections,
+} from './collectionsIndex';
+import { getPersonKey } from './matchProfiles';
+import { mergeEntries } from './mergeEntries';
+import { mergeEpisodes } from './mergeEpisodes';
+import { mergeProducts } from './mergeProducts';
+import { mergeProfiles } from './mergeProfiles';
+
+export type MergedState = Pick<RootState, 'records' | 'products'>;
+
+function replaceProfileIds(
+  collections: Collections,
+  newIds: Map<string, string>,
+): Collections {
+  const getNewId = (id: string): string => newIds.get(id) ?? id;
+  return {
+    ...collections,
+    profiles: collections.profiles.map(profile => ({
+      ...profile,
+      id: getNewId(profile.id),
+    })),
+    episodes: collections.episodes.map(episode => ({
+      ...episode,
+      profileId: getNewId(episode.profileId),
+    })),
+  };
+}
+
+function replaceEpisodeIds<E extends Entry>(
+  entries: E[],
+  newIds: Map<string, string>,
+): E[] {
+  return entries.map(entry => ({
+    ...entry,
+    episodeId: newIds.get(entry.episodeId) ?? entry.episodeId,
+  }));
+}
+
+/**
+ * Adds `incomingCollections` to `local` and deletes nothing, in time linear in the entries.
+ * `localProfileIds` is the result of `matchProfiles`. docs/backup-format.md lists the rules.
+ */
+export function mergeCollections(
+  local: CollectionsIndex,
+  incomingCollections: Collections,
+  localProfileIds: Map<string, string>,
+): MergedState {
+  const incoming = indexCollections(
+    replaceProfileIds(incomingCollections, localProfileIds),
+  );
+  const profilesById = mergeProfiles(local.profiles, incoming.profiles);
+  const { episodesById, localIdsByIncomingId } = mergeEpisodes(local, incoming);
+  const profiles = [...profilesById.values()];
+  const ownersById = new Map(
+    profiles.map(profile => [
+      profile.id,
+      { id: profile.id, personKey: getPersonKey(profile) },
+    ]),
+  );
+
+  function mergeKind<E extends Entry>(
+    localEntries: E[],
+    incomingEntries: E[],
+  ): E[] {
+    return mergeEntries(
+      localEntries,
+      replaceEpisodeIds(incomingEntries, localIdsByIncomingId),
+      entry => ownersById.get(getOwnerId({ episodesById }, entry))!,
+    );
+  }
+  const doses = mergeKind(local.doses, incoming.doses);
+  const temperatures = mergeKind(local.temperatures, incoming.temperatures);
+
+  // An incoming episode whose entries are all in local episodes would arrive empty.
+  const usedEpisodeIds = new Set(
+    [...doses, ...temperatures].map(entry => entry.episodeId),
+  );
+  const isNeeded = ({ id }: Episode): boolean =>
+    local.episodesById.has(id) ||
+    usedEpisodeIds.has(id) ||
+    !incoming.entriesByEpisodeId.has(id);
+  const episodes = [...episodesById.values()].filter(isNeeded);
+
+  const products = mergeProducts(local.products, incoming.products);
+  return {
+    records: buildRecordsState({
+      profiles,
+      episodes,
+      doses,
+      temperatures,
+      products,
+    }),
+    products,
+  };
+}
