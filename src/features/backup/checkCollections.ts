@@ -5,7 +5,11 @@ import {
   toTimestamp,
 } from '../../shared/datetime';
 import { type Collections, collectionsSchema } from '../../shared/schemas';
-import { type CollectionsIndex, type DeviceState, indexCollections } from '../store';
+import {
+  type CollectionsIndex,
+  type DeviceState,
+  indexCollections,
+} from '../store';
 import {
   type CollectionName,
   createRecordError,

@@ -65,7 +65,8 @@ export function planImport(
       answers.find(
         ({ local, incoming }) =>
           local.id === pair.local.id && incoming.id === pair.incoming.id,
-      )?.isSamePerson ?? (isMatchWithoutEffect(file, pair) || undefined),
+      )?.isSamePerson ??
+      (isMatchWithoutEffect(file, pair) || undefined),
   );
   if (openPair) {
     return { status: 'needsAnswer', pair: openPair };

@@ -105,15 +105,19 @@ export function summarizeImport(
   const changesById = new Map<string, PersonChanges>(
     after.profiles.map(profile => {
       const previous = before.profilesById.get(profile.id);
-      const changedFields = previous ? findChangedFields(previous, profile) : [];
+      const changedFields = previous
+        ? findChangedFields(previous, profile)
+        : [];
       return [
         profile.id,
         { profile, previous, changedFields, counts: {}, recentDoses: [] },
       ];
     }),
   );
-  const getOwnerChanges = (index: CollectionsIndex, entry: Entry): PersonChanges =>
-    changesById.get(getOwnerId(index, entry))!;
+  const getOwnerChanges = (
+    index: CollectionsIndex,
+    entry: Entry,
+  ): PersonChanges => changesById.get(getOwnerId(index, entry))!;
 
   function incrementCount({ counts }: PersonChanges, name: CountName): void {
     counts[name] = (counts[name] ?? 0) + 1;
@@ -170,8 +174,14 @@ export function summarizeImport(
       .map(episode => [episode.profileId, episode]),
   );
   for (const episode of after.episodes) {
-    const joined = episode.status === 'active' ? joinedEpisodesByProfileId.get(episode.profileId) : undefined;
-    const name = classifyEpisode(before.episodesById.get(episode.id) ?? joined, episode);
+    const joined =
+      episode.status === 'active'
+        ? joinedEpisodesByProfileId.get(episode.profileId)
+        : undefined;
+    const name = classifyEpisode(
+      before.episodesById.get(episode.id) ?? joined,
+      episode,
+    );
     if (name) {
       incrementCount(changesById.get(episode.profileId)!, name);
     }

@@ -1,1 +1,7 @@
+export { BackupError, createFileError } from './backupError';
+export * from './backupFile';
+export * from './importPlan';
+export * from './importSummary';
+export * from './parseBackup';
 export * from './statusText';
+export * from './summaryText';

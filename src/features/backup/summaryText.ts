@@ -6,7 +6,11 @@ import {
 } from '../../shared/format';
 import { i18n } from '../../shared/i18n';
 import type { Profile, WeightUnit } from '../../shared/schemas';
-import { COUNT_NAMES, type PersonChanges, type ProfileField } from './importSummary';
+import {
+  COUNT_NAMES,
+  type PersonChanges,
+  type ProfileField,
+} from './importSummary';
 
 /** "2 new doses, 1 new temperature"; empty without counts. */
 export function describeCounts(counts: PersonChanges['counts']): string {
@@ -21,10 +25,16 @@ function describeLimits({ isAdultOverride }: Profile): string {
   if (isAdultOverride === null) {
     return i18n.t('backup:preview.limits.automatic');
   }
-  return i18n.t(`backup:preview.limits.${isAdultOverride ? 'adult' : 'byWeight'}`);
+  return i18n.t(
+    `backup:preview.limits.${isAdultOverride ? 'adult' : 'byWeight'}`,
+  );
 }
 
-function listShownFields({ profile, previous, changedFields }: PersonChanges): ProfileField[] {
+function listShownFields({
+  profile,
+  previous,
+  changedFields,
+}: PersonChanges): ProfileField[] {
   if (!previous) {
     return profile.excludedDrugs.length > 0 ? ['excludedDrugs'] : [];
   }

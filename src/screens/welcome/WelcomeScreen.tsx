@@ -3,7 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { settingsChanged, useAppDispatch } from '../../features/store';
+import {
+  selectProfiles,
+  settingsChanged,
+  useAppDispatch,
+  useAppSelector,
+} from '../../features/store';
 import {
   createStyles,
   radii,
@@ -19,6 +24,7 @@ import {
   Screen,
   Text,
 } from '../../shared/ui';
+import { ImportButton } from '../../widgets/backup/ImportButton';
 import { TemperatureUnitControl } from '../../widgets/common/UnitControls';
 import { StorageNotice } from '../../widgets/storage/StorageNotice';
 import { WelcomeHero } from '../../widgets/welcome/WelcomeHero';
@@ -34,6 +40,7 @@ export function WelcomeScreen(): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const dispatch = useAppDispatch();
+  const profileCount = useAppSelector(state => selectProfiles(state).length);
 
   return (
     <Screen hasGradient>
@@ -62,6 +69,15 @@ export function WelcomeScreen(): ReactElement {
               dispatch(settingsChanged({ disclaimerAccepted: true }))
             }
           />
+          {profileCount === 0 ? (
+            <ImportButton variant="plain" title={t('import')} />
+          ) : (
+            <Notice
+              tone="success"
+              icon="circle-check"
+              message={t('imported', { count: profileCount })}
+            />
+          )}
         </View>
       </ScrollView>
     </Screen>

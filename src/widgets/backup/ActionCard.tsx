@@ -12,7 +12,13 @@ type Props = {
   children: ReactNode;
 };
 
-export function ActionCard({ icon, tone, title, message, children }: Props): ReactElement {
+export function ActionCard({
+  icon,
+  tone,
+  title,
+  message,
+  children,
+}: Props): ReactElement {
   return (
     <Card>
       <BadgeRow

@@ -22,7 +22,10 @@ export function BadgeRow({
     <Row gap={isLargeText ? 0 : spacing.md}>
       {!isLargeText && badge}
       <Fill>
-        <Text role={isHeading ? 'heading' : undefined} variant={isHeading ? 'title' : 'body'}>
+        <Text
+          role={isHeading ? 'heading' : undefined}
+          variant={isHeading ? 'title' : 'body'}
+        >
           {title}
         </Text>
         {descriptions.map(description => (

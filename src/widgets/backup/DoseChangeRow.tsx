@@ -26,8 +26,14 @@ function ChangeTag({ change }: Props): ReactElement | null {
     return <Tag tone="warning" icon="triangle-alert" title={title} />;
   }
   const { flagReason } = change.dose;
-  return flagReason && (
-    <Tag tone="danger" icon="flag" title={t(`format:flagReason.${flagReason}`)} />
+  return (
+    flagReason && (
+      <Tag
+        tone="danger"
+        icon="flag"
+        title={t(`format:flagReason.${flagReason}`)}
+      />
+    )
   );
 }
 
@@ -43,7 +49,11 @@ export function DoseChangeRow({ change }: Props): ReactElement {
     });
 
   return (
-    <Row accessible gap={isLargeText ? 0 : spacing.md} style={styles.topAligned}>
+    <Row
+      accessible
+      gap={isLargeText ? 0 : spacing.md}
+      style={styles.topAligned}
+    >
       {!isLargeText && <DrugBadge drug={change.dose.drug} />}
       <Fill style={styles.texts}>
         <Text variant="body">{describeDose(change.dose)}</Text>

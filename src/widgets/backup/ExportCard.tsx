@@ -2,7 +2,12 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createBackupFile } from '../../features/backup';
-import { refreshDevice, selectProfiles, useAppSelector, useAppStore } from '../../features/store';
+import {
+  refreshDevice,
+  selectProfiles,
+  useAppSelector,
+  useAppStore,
+} from '../../features/store';
 import { Button } from '../../shared/ui';
 import { usePersonPicker } from '../common/usePersonPicker';
 import { ActionCard } from './ActionCard';
@@ -13,8 +18,12 @@ export function ExportCard(): ReactElement {
   const store = useAppStore();
   const pickPerson = usePersonPicker();
   const shareJsonFile = useShareJsonFile();
-  const hasSeveralPeople = useAppSelector(state => selectProfiles(state).length > 1);
-  const [busyScope, setBusyScope] = useState<'everyone' | 'onePerson' | null>(null);
+  const hasSeveralPeople = useAppSelector(
+    state => selectProfiles(state).length > 1,
+  );
+  const [busyScope, setBusyScope] = useState<'everyone' | 'onePerson' | null>(
+    null,
+  );
 
   async function exportBackup(profileId?: string): Promise<void> {
     setBusyScope(profileId ? 'onePerson' : 'everyone');
@@ -31,7 +40,11 @@ export function ExportCard(): ReactElement {
   }
 
   return (
-    <ActionCard icon="file-text" title={t('export.title')} message={t('export.message')}>
+    <ActionCard
+      icon="file-text"
+      title={t('export.title')}
+      message={t('export.message')}
+    >
       <Button
         variant="tinted"
         icon="users"

@@ -15,8 +15,15 @@ export function ImportErrorSheet({ message, onClose }: Props): ReactElement {
       message={message}
       buttons={
         <>
-          <Button title={t('error.chooseAnother')} onPress={() => onClose(true)} />
-          <Button variant="secondary" title={t('common:close')} onPress={() => onClose(false)} />
+          <Button
+            title={t('error.chooseAnother')}
+            onPress={() => onClose(true)}
+          />
+          <Button
+            variant="secondary"
+            title={t('common:close')}
+            onPress={() => onClose(false)}
+          />
         </>
       }
     >

@@ -41,7 +41,10 @@ export function ImportPreviewSheet({
         />
       )}
       {productCount > 0 && (
-        <Notice icon="pill" message={t('preview.products', { count: productCount })} />
+        <Notice
+          icon="pill"
+          message={t('preview.products', { count: productCount })}
+        />
       )}
       <Text variant="caption" color="textSecondary" isCentered>
         {t('preview.footnote')}

@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type ProfilePair, useDeviceLocale, useSettings } from '../../features/store';
+import {
+  type ProfilePair,
+  useDeviceLocale,
+  useSettings,
+} from '../../features/store';
 import { formatDate } from '../../shared/datetime';
 import { formatWeight } from '../../shared/format';
 import { Button, PersonBadge, PromptSheet } from '../../shared/ui';
@@ -25,7 +29,11 @@ export function MatchSheet({ pair, onAnswer }: Props): ReactElement {
       buttons={
         <>
           <Button title={t('match.same')} onPress={() => onAnswer(true)} />
-          <Button variant="secondary" title={t('match.different')} onPress={() => onAnswer(false)} />
+          <Button
+            variant="secondary"
+            title={t('match.different')}
+            onPress={() => onAnswer(false)}
+          />
         </>
       }
     >

@@ -6,7 +6,11 @@ import {
   describeProfileChanges,
   type PersonChanges,
 } from '../../features/backup';
-import { useDeviceLocale, useLocalDate, useSettings } from '../../features/store';
+import {
+  useDeviceLocale,
+  useLocalDate,
+  useSettings,
+} from '../../features/store';
 import { formatAgeAndWeight } from '../../shared/format';
 import { Notice, PersonBadge, Text } from '../../shared/ui';
 import { BadgeRow } from './BadgeRow';
@@ -32,12 +36,18 @@ export function PersonChangesCard({ changes }: Props): ReactElement {
         badge={<PersonBadge profile={profile} />}
         title={profile.name}
         descriptions={[
-          previous ? ageAndWeight : `${t('preview.newPerson')} · ${ageAndWeight}`,
+          previous
+            ? ageAndWeight
+            : `${t('preview.newPerson')} · ${ageAndWeight}`,
         ]}
       />
       {countsText !== '' && <Text weight="medium">{countsText}</Text>}
       {profileChanges.length > 0 && (
-        <Notice tone="warning" icon="pencil" message={profileChanges.join('\n')} />
+        <Notice
+          tone="warning"
+          icon="pencil"
+          message={profileChanges.join('\n')}
+        />
       )}
       {recentDoses.length > 0 && (
         <Text variant="caption" color="textSecondary">

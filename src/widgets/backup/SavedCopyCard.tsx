@@ -16,8 +16,18 @@ export function SavedCopyCard(): ReactElement | null {
     return null;
   }
   return (
-    <ActionCard icon="triangle-alert" tone="warning" title={t('savedCopy.title')} message={t('savedCopy.message')}>
-      <Button variant="secondary" icon="share" title={t('savedCopy.share')} onPress={shareSavedCopy} />
+    <ActionCard
+      icon="triangle-alert"
+      tone="warning"
+      title={t('savedCopy.title')}
+      message={t('savedCopy.message')}
+    >
+      <Button
+        variant="secondary"
+        icon="share"
+        title={t('savedCopy.share')}
+        onPress={shareSavedCopy}
+      />
     </ActionCard>
   );
 }

@@ -17,12 +17,24 @@ export function StatusCard(): ReactElement {
   const names = profiles.map(profile => profile.name).join(', ');
 
   return (
-    <ActionCard icon="message-square-text" title={t('status.title')} message={t('status.message')}>
+    <ActionCard
+      icon="message-square-text"
+      title={t('status.title')}
+      message={t('status.message')}
+    >
       {profiles.length === 0 ? (
-        <Notice tone="success" icon="circle-check" message={t('status.nobody')} />
+        <Notice
+          tone="success"
+          icon="circle-check"
+          message={t('status.nobody')}
+        />
       ) : (
         <>
-          <Button icon="share" title={t('status.share')} onPress={shareStatus} />
+          <Button
+            icon="share"
+            title={t('status.share')}
+            onPress={shareStatus}
+          />
           <Text variant="caption" color="textSecondary" isCentered>
             {profiles.length > MAX_NAMED_COUNT
               ? t('status.manyPeople', { count: profiles.length })

@@ -65,7 +65,9 @@ export function useBackupImport(): BackupImport {
       throw createFileError('tooLarge');
     }
     return file.status === 'picked'
-      ? runStage('checking', () => parseBackup(file.text, store.getState().device))
+      ? runStage('checking', () =>
+          parseBackup(file.text, store.getState().device),
+        )
       : null;
   }
 
@@ -83,7 +85,10 @@ export function useBackupImport(): BackupImport {
         <MatchSheet pair={plan.pair} onAnswer={close} />
       ));
       if (isSamePerson !== undefined) {
-        await reviewBackup(backup, [...answers, { ...plan.pair, isSamePerson }]);
+        await reviewBackup(backup, [
+          ...answers,
+          { ...plan.pair, isSamePerson },
+        ]);
       }
       return;
     }
@@ -106,7 +111,9 @@ export function useBackupImport(): BackupImport {
       return;
     }
     // A storage recovery can change the records under the sheet. Applying the old plan would drop them.
-    if (selectCollections(store.getState()) !== selectCollections(plannedState)) {
+    if (
+      selectCollections(store.getState()) !== selectCollections(plannedState)
+    ) {
       await reviewBackup(backup, answers);
       return;
     }

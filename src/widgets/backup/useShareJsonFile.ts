@@ -26,7 +26,10 @@ export function useShareJsonFile(): (createFile: CreateFile) => Promise<void> {
         await waitForFrame();
         const file = await createFile();
         if (file) {
-          const path = await fileSystem.writeExportFile(file.fileName, file.text);
+          const path = await fileSystem.writeExportFile(
+            file.fileName,
+            file.text,
+          );
           await shareSheet.shareFile({ path, mimeType: 'application/json' });
         }
       } catch {

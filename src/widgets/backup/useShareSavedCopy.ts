@@ -18,7 +18,10 @@ export function useShareSavedCopy(): () => Promise<void> {
       shareJsonFile(async () => {
         const text = await persistence.readBackupCopy();
         if (text === null) {
-          showToast({ message: i18n.t('storage:savedCopy.missing'), isError: true });
+          showToast({
+            message: i18n.t('storage:savedCopy.missing'),
+            isError: true,
+          });
           return null;
         }
         return { fileName: FILE_NAME, text };
