@@ -81,6 +81,15 @@ describe('updateProfile', () => {
     });
   });
 
+  it('dates a new weight now when the previous date is over a day ahead', () => {
+    const { dispatch, getState, profileId, setHour } = createHarnessWithChild();
+    setHour(-20);
+    dispatch(updateProfile(profileId, { weightKg: 17 }));
+    expect(selectProfileById(getState(), profileId)?.weightUpdatedAt).toBe(
+      getHourTimestamp(-20),
+    );
+  });
+
   it('leaves past doses unchanged', () => {
     const { dispatch, getDoses, logDoseAt, profileId } =
       createHarnessWithChild();
