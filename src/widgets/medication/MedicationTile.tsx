@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import {
   selectPreselectedProduct,
@@ -26,6 +26,9 @@ import { ReminderBell } from '../reminders/ReminderBell';
 import { describeDoseAmount } from './describeDoseAmount';
 import { DoseCounter } from './DoseCounter';
 import { type MedicationState, useMedicationState } from './useMedicationState';
+
+/** Below this width, in points at normal text size, the badge would make the drug's name wrap. */
+const BADGE_MIN_WIDTH = 360;
 
 function AvailabilityPill({
   status,
@@ -72,7 +75,9 @@ type Props = { profile: Profile; drug: Drug };
 export function MedicationTile({ profile, drug }: Props): ReactElement | null {
   const { t } = useTranslation('dashboard');
   const styles = useStyles();
-  const { isLargeText } = useTheme();
+  const { isLargeText, fontScale } = useTheme();
+  const hasRoomForBadge =
+    useWindowDimensions().width / fontScale >= BADGE_MIN_WIDTH;
   const { region } = useDeviceLocale();
   const { weightUnit } = useSettings();
   const { openDoseSheet } = useEntrySheets();
@@ -103,8 +108,12 @@ export function MedicationTile({ profile, drug }: Props): ReactElement | null {
         aria-label={`${drugName}, ${spokenAvailability}. ${spokenAmount}.`}
         style={styles.summary}
       >
-        <Row gap={isLargeText ? spacing.xs : spacing.md} stacking="start">
-          {!isLargeText && <DrugBadge drug={drug} />}
+        <Row
+          gap={isLargeText ? spacing.xs : spacing.md}
+          stacking="start"
+          wraps={!isLargeText}
+        >
+          {hasRoomForBadge && <DrugBadge drug={drug} />}
           <View style={styles.names}>
             <Text variant="title">{drugName}</Text>
             <Text variant="caption" color="textSecondary">
@@ -154,10 +163,10 @@ export function MedicationTile({ profile, drug }: Props): ReactElement | null {
 const useStyles = createStyles(({ isLargeText }) => ({
   card: { gap: spacing.sm, paddingVertical: 14 },
   summary: { gap: spacing.sm },
-  names: isLargeText ? { maxWidth: '100%' } : { flex: 1 },
+  names: isLargeText ? { maxWidth: '100%' } : { flexGrow: 1, flexBasis: 152 },
   amount: isLargeText
     ? { maxWidth: '100%' }
-    : { alignItems: 'flex-end', maxWidth: '50%' },
+    : { alignItems: 'flex-end', marginLeft: 'auto' },
   amountText: { textAlign: isLargeText ? 'left' : 'right' },
   button: isLargeText ? { flex: 1 } : {},
 }));

@@ -40,5 +40,10 @@ const styles = StyleSheet.create({
     paddingRight: SCREEN_GUTTER,
     paddingVertical: spacing.sm,
   },
-  titles: { flexShrink: 1, justifyContent: 'center', minHeight: TOUCH_TARGET },
+  titles: {
+    flexGrow: 1,
+    flexBasis: 180,
+    justifyContent: 'center',
+    minHeight: TOUCH_TARGET,
+  },
 });
