@@ -7,6 +7,7 @@ import type { Strength } from '../../shared/schemas';
 import { spacing, useTheme } from '../../shared/theme';
 import { Card, Field, Row, Text, useAnnouncement } from '../../shared/ui';
 import { AmountStepper } from './AmountStepper';
+import { describeViolations } from './describeViolations';
 import { convertMgToQuantity, getAmountStep } from './doseAmount';
 import type { DoseReview } from './doseReview';
 import { SyringeDrawing } from './SyringeDrawing';
@@ -24,13 +25,14 @@ type Props = {
 
 /** The amount to measure, what it delivers, and a drawing of it. */
 export function AmountCard({
-  review: { drug, amountResult, assessment },
+  review,
   strength,
   text,
   submitCount,
   onChange,
 }: Props): ReactElement {
   const { t } = useTranslation('dose');
+  const { drug, amountResult, assessment } = review;
   const backgroundColor = useTheme().colors.tones[drug].tint;
   const { amount } = amountResult;
   const { singleMaxMg } = assessment.limits;
@@ -44,7 +46,15 @@ export function AmountCard({
       mg: formatMg(amount.mg),
       quantity: formatQuantity(quantity, strength.form),
     });
-  useAnnouncement(equation ?? (amount && formatMg(amount.mg)));
+  // One announcement, since a second would interrupt the first.
+  useAnnouncement(
+    [
+      describeViolations(review)?.title,
+      equation ?? (amount && formatMg(amount.mg)),
+    ]
+      .filter(Boolean)
+      .join('. '),
+  );
 
   return (
     <Field

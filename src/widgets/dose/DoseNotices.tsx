@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ADVICE_RULES } from '../../features/temperature';
 import {
   type RootState,
   selectActiveEpisode,
@@ -9,6 +8,7 @@ import {
   selectEpisodeSummary,
   useAppSelector,
 } from '../../features/store';
+import { ADVICE_RULES } from '../../features/temperature';
 import { formatTimeWithDay, getAgeInMonths } from '../../shared/datetime';
 import {
   formatInlineDrugName,
@@ -55,9 +55,11 @@ export function DoseNotices({
   const nextAllowedAtMs = review.isAlreadyGiven ? null : status.nextAllowedAtMs;
   const futureDoseAtMs =
     status.blockingReason === 'clockSkew' ? status.lastDoseAtMs : null;
+  const isSuitable = !limits.isContraindicated;
+  const isFirstIbuprofen =
+    drug === 'ibuprofen' && !isEditing && !hasEpisodeIbuprofen;
   const isStrengthTooHigh =
-    !limits.isContraindicated &&
-    convertMgToQuantity(limits.singleMaxMg, product) === 0;
+    isSuitable && convertMgToQuantity(limits.singleMaxMg, product) === 0;
   const isYoungInfant =
     getAgeInMonths(profile.birthDate, review.localDate) <
     ADVICE_RULES.youngInfantBelowMonths;
@@ -76,7 +78,6 @@ export function DoseNotices({
       )}
       {violations && (
         <Notice
-          isAnnounced
           tone="danger"
           title={violations.title}
           message={[
@@ -120,7 +121,7 @@ export function DoseNotices({
           })}
         />
       )}
-      {drug === 'ibuprofen' && !isEditing && !hasEpisodeIbuprofen && (
+      {isSuitable && isFirstIbuprofen && (
         <Notice
           tone="warning"
           icon="info"
@@ -128,7 +129,7 @@ export function DoseNotices({
           message={t('notice.ibuprofenCautions.message', { name })}
         />
       )}
-      {drug === 'paracetamol' && isYoungInfant && !limits.isContraindicated && (
+      {isSuitable && drug === 'paracetamol' && isYoungInfant && (
         <Notice tone="warning" icon="info" message={t('notice.youngInfant')} />
       )}
       {otherDrugDose && (

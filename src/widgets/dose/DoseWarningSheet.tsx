@@ -51,12 +51,14 @@ export function DoseWarningSheet({
       onDone(undefined);
     }
   }, [isResolved, onDone]);
-  useAnnouncement(
+  // The first text only: the elapsed time in it changes every minute.
+  const [announcement] = useState(
     violations &&
       [`${violations.title}.`, ...violations.paragraphs, urgentMessage]
         .filter(Boolean)
         .join(' '),
   );
+  useAnnouncement(announcement);
 
   if (!review || !violations) {
     return null;
@@ -83,6 +85,14 @@ export function DoseWarningSheet({
         </>
       }
     >
+      {urgentMessage && (
+        <Notice
+          tone="danger"
+          icon="phone"
+          title={t('warning.urgentTitle')}
+          message={urgentMessage}
+        />
+      )}
       {lastDoseAtMs !== null && nextAllowedAtMs !== null && (
         <>
           {review.isAlreadyGiven && (
@@ -93,14 +103,7 @@ export function DoseWarningSheet({
           <WaitPill {...{ lastDoseAtMs, nextAllowedAtMs }} />
         </>
       )}
-      {urgentMessage ? (
-        <Notice
-          tone="danger"
-          icon="phone"
-          title={t('warning.urgentTitle')}
-          message={urgentMessage}
-        />
-      ) : (
+      {!urgentMessage && (
         <Text variant="caption" color="textSecondary" isCentered>
           {t('warning.alreadyGiven')}
         </Text>
