@@ -71,7 +71,12 @@ export function DrugRulesCard({ drug }: Props): ReactElement {
       <Row gap={spacing.md}>
         {!isLargeText && <DrugBadge drug={drug} />}
         <Fill>
-          <Text role="heading" variant="title">
+          {/* At large text, "(acetaminophen)" as a title is wider than a 320-point screen. */}
+          <Text
+            role="heading"
+            variant={isLargeText ? 'text' : 'title'}
+            weight="semibold"
+          >
             {formatDrugName(drug, region)}
           </Text>
           <Text color="textSecondary">{example}</Text>

@@ -12,7 +12,7 @@ import { FigureTiles } from '../guidance/FigureTiles';
 
 /** Where each fever band starts, at the user's threshold. */
 export function BandScale(): ReactElement {
-  const { t } = useTranslation(['settings', 'temperature']);
+  const { t } = useTranslation('temperature');
   const { feverThresholdC, tempUnit } = useSettings();
   const bandStarts = [
     { band: 'fever', celsius: feverThresholdC },
@@ -22,10 +22,8 @@ export function BandScale(): ReactElement {
   return (
     <FigureTiles
       figures={bandStarts.map(({ band, celsius }) => ({
-        value: t(`temperature:band.${band}`),
-        label: t('threshold.bandStart', {
-          temperature: formatTemperature({ celsius }, tempUnit),
-        }),
+        value: formatTemperature({ celsius }, tempUnit),
+        label: t(`band.${band}`),
         tone: TONE_BY_BAND[band],
       }))}
     />

@@ -6,10 +6,14 @@ import {
   useAppDispatch,
   useSettings,
 } from '../../features/store';
-import { ADVICE_RULES, formatTemperature } from '../../features/temperature';
+import {
+  ADVICE_RULES,
+  formatTemperature,
+  formatTemperatureValue,
+} from '../../features/temperature';
 import { roundToDecimals } from '../../shared/numbers';
 import { FEVER_THRESHOLD_RANGE_CELSIUS } from '../../shared/schemas';
-import { createStyles, spacing } from '../../shared/theme';
+import { createStyles, spacing, useTheme } from '../../shared/theme';
 import {
   announceMessage,
   Button,
@@ -27,8 +31,9 @@ type Props = { onDone: () => void };
 
 /** Each step is saved at once, like the other settings. */
 export function FeverThresholdSheet({ onDone }: Props): ReactElement {
-  const { t } = useTranslation(['settings', 'common']);
+  const { t } = useTranslation(['settings', 'common', 'format']);
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   const dispatch = useAppDispatch();
   const { feverThresholdC, tempUnit } = useSettings();
   const formatCelsius = (celsius: number): string =>
@@ -45,7 +50,7 @@ export function FeverThresholdSheet({ onDone }: Props): ReactElement {
       title={t('threshold.title')}
       footer={<Button title={t('common:done')} onPress={onDone} />}
     >
-      <Row style={styles.stepper}>
+      <Row gap={0} style={styles.stepper}>
         <IconButton
           icon="minus"
           label={t('threshold.lower')}
@@ -53,9 +58,14 @@ export function FeverThresholdSheet({ onDone }: Props): ReactElement {
           style={styles.stepButton}
           onPress={() => saveThreshold(feverThresholdC - STEP_CELSIUS)}
         />
-        <Text variant="display" isCentered isTabular>
-          {formatCelsius(feverThresholdC)}
-        </Text>
+        <Row accessible wraps gap={spacing.xs} style={styles.value}>
+          <Text variant={isLargeText ? 'pageTitle' : 'display'} isTabular>
+            {formatTemperatureValue({ celsius: feverThresholdC }, tempUnit)}
+          </Text>
+          <Text variant="heading">
+            {t(`format:temperatureUnit.${tempUnit}`)}
+          </Text>
+        </Row>
         <IconButton
           icon="plus"
           label={t('threshold.raise')}
@@ -78,6 +88,7 @@ export function FeverThresholdSheet({ onDone }: Props): ReactElement {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  stepper: { justifyContent: 'space-between', padding: spacing.sm },
+  stepper: { paddingVertical: spacing.sm },
+  value: { flex: 1, alignItems: 'baseline', justifyContent: 'center' },
   stepButton: { backgroundColor: colors.inputBackground },
 }));
