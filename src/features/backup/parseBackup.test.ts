@@ -38,6 +38,10 @@ it('imports a version 1 file', () => {
 it.each([
   ['a byte order mark', `\uFEFF${TEXT}`],
   ['CRLF line ends', `${TEXT.replace(/\n/g, '\r\n')}\r\n`],
+  [
+    'times with an offset',
+    TEXT.replace(/T10:(\d\d):00.000Z/g, 'T15:$1:00+05:00'),
+  ],
   ['no white space', JSON.stringify(version1)],
   [
     'reversed keys',
@@ -58,12 +62,12 @@ it.each([
   [
     'has no version',
     serializeFile({ version: undefined }),
-    'Part of the backup is missing.',
+    'version, its date or a list of records is missing',
   ],
   [
     'has no doses',
     serializeFile({ doses: undefined }),
-    'Part of the backup is missing.',
+    'version, its date or a list of records is missing',
   ],
 ])('names the cause when the file %s', (_name, text, expectedMessage) => {
   expect(() => parseBackup(text, DEVICE)).toThrow(expectedMessage);
@@ -132,7 +136,7 @@ it.each([
   [
     'a record that is no object',
     { products: [7] },
-    'Medicine strength 1 in the file: the content is missing or not valid.',
+    'Medicine strength 1 in the file: the form is missing or not valid.',
   ],
   [
     'a duplicate id',

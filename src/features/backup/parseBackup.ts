@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { toTimestamp } from '../../shared/datetime';
 import {
   type Collections,
   collectionsSchema,
@@ -19,6 +20,26 @@ import { checkCollections } from './checkCollections';
 const formatSchema = z.looseObject({ format: z.literal(BACKUP_FORMAT) });
 const versionSchema = z.int().positive();
 const namedRecordSchema = z.object({ name: nameSchema });
+const offsetTimeSchema = z.iso.datetime({ offset: true });
+
+/** A JSON tool may rewrite a time with another offset or precision. Other values are returned unchanged. */
+function normalizeTimestamp(value: unknown): unknown {
+  if (typeof value !== 'string') {
+    return value;
+  }
+  const time = offsetTimeSchema.safeParse(value.replace(' ', 'T')).data;
+  return time ? toTimestamp(Date.parse(time)) : value;
+}
+
+/** The name of every timestamp field ends in `At`. */
+function normalizeTimestamps(record: unknown): unknown {
+  return Object.fromEntries(
+    Object.entries(record ?? {}).map(([key, value]) => [
+      key,
+      key.endsWith('At') ? normalizeTimestamp(value) : value,
+    ]),
+  );
+}
 
 function parseJson(text: string): unknown {
   // `trim` also removes a byte order mark.
@@ -45,7 +66,10 @@ function parseCollection<Name extends CollectionName>(
   }
   const schema = collectionsSchema.shape[collectionName].element;
   return records.map((record, index) => {
-    const result = schema.safeParse(record, { reportInput: true });
+    const parsed = schema.safeParse(record);
+    const result = parsed.success
+      ? parsed
+      : schema.safeParse(normalizeTimestamps(record), { reportInput: true });
     if (!result.success) {
       const name = namedRecordSchema.safeParse(record).data?.name;
       const location = { collectionName, index, name };
@@ -65,7 +89,9 @@ export function parseBackup(text: string, device: DeviceState): Backup {
   if (version !== undefined && version > SCHEMA_VERSION) {
     throw createFileError('newerVersion');
   }
-  const exportedAt = timestampSchema.safeParse(file.exportedAt).data;
+  const exportedAt = timestampSchema.safeParse(
+    normalizeTimestamp(file.exportedAt),
+  ).data;
   if (version === undefined || exportedAt === undefined) {
     throw createFileError('incomplete');
   }
