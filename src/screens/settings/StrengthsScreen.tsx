@@ -35,20 +35,20 @@ export function StrengthsScreen(): ReactElement {
     }
   }
 
+  const addButton = <Button icon="plus" title={t('add')} onPress={openForm} />;
   return (
     <Screen header={<BackHeader title={t('title')} />}>
-      <ScreenScroll>
+      <ScreenScroll footer={products.length > 0 && addButton}>
         {products.length === 0 ? (
           <EmptyState
             icon="pill"
             title={t('empty.title')}
             message={t('empty.message')}
-            action={<Button icon="plus" title={t('add')} onPress={openForm} />}
+            action={addButton}
           />
         ) : (
           <>
             <StrengthList products={products} onSelect={openForm} />
-            <Button icon="plus" title={t('add')} onPress={openForm} />
             <Text variant="caption" color="textSecondary" style={styles.intro}>
               {t('intro')}
             </Text>

@@ -43,45 +43,47 @@ export function TemperatureReadout({
     : t(`value.${unit}`, { value: text });
 
   return (
-    <Field label={spokenValue} isLabelHidden {...{ error, submitCount }}>
-      <View style={styles.readout}>
-        <Row
-          accessible
-          role="img"
-          aria-label={spokenValue}
-          gap={spacing.xs}
-          style={styles.value}
-        >
-          <Text
-            variant="display"
-            color={isEmpty ? 'textSecondary' : 'textPrimary'}
-            weight={isEmpty ? 'regular' : 'bold'}
+    <View style={styles.centered}>
+      <Field label={spokenValue} isLabelHidden {...{ error, submitCount }}>
+        <View style={styles.centered}>
+          <Row
+            accessible
+            role="img"
+            aria-label={spokenValue}
+            gap={spacing.xs}
+            style={styles.value}
           >
-            {isEmpty ? t('sheet.emptyValue') : text}
-          </Text>
-          <Text variant="heading" weight="semibold">
-            {t(`format:temperatureUnit.${unit}`)}
-          </Text>
-        </Row>
-        {!error && (
-          <View style={styles.status}>
-            {reading && (
-              <BandTag celsius={reading.celsius} spokenValue={spokenValue} />
-            )}
-            {isEmpty && (
-              <Text variant="caption" color="textSecondary" isCentered>
-                {t('sheet.prompt')}
-              </Text>
-            )}
-          </View>
-        )}
-      </View>
-    </Field>
+            <Text
+              variant="display"
+              color={isEmpty ? 'textSecondary' : 'textPrimary'}
+              weight={isEmpty ? 'regular' : 'bold'}
+            >
+              {isEmpty ? t('sheet.emptyValue') : text}
+            </Text>
+            <Text variant="heading" weight="semibold">
+              {t(`format:temperatureUnit.${unit}`)}
+            </Text>
+          </Row>
+          {!error && (
+            <View style={styles.status}>
+              {reading && (
+                <BandTag celsius={reading.celsius} spokenValue={spokenValue} />
+              )}
+              {isEmpty && (
+                <Text variant="caption" color="textSecondary" isCentered>
+                  {t('sheet.prompt')}
+                </Text>
+              )}
+            </View>
+          )}
+        </View>
+      </Field>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  readout: { alignItems: 'center' },
+  centered: { alignItems: 'center' },
   value: { alignItems: 'baseline' },
   status: { minHeight: STATUS_MIN_HEIGHT, justifyContent: 'center' },
 });

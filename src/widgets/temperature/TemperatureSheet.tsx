@@ -18,25 +18,14 @@ import {
 import { formatTemperature } from '../../features/temperature';
 import { getAgeInMonths, getLocalDate } from '../../shared/datetime';
 import type { TemperatureEntry } from '../../shared/schemas';
-import { Button } from '../../shared/ui';
 import { EditActions } from '../entry/EditActions';
 import { findEntryErrors, hasErrors } from '../entry/entryDraft';
 import { EntrySheetLayout } from '../entry/EntrySheetLayout';
 import { NoteField } from '../entry/NoteField';
 import { TimeField } from '../entry/TimeField';
 import { useEntryForm } from '../entry/useEntryForm';
-import { Keypad } from './Keypad';
-import { hasCompleteInteger } from './keypadInput';
-import { PresetChips } from './PresetChips';
-import { ReadingAdvice } from './ReadingAdvice';
-import {
-  createTemperatureDraft,
-  describeReadingError,
-  getOtherUnit,
-  parseDraftReading,
-  typeKey,
-} from './temperatureDraft';
-import { TemperatureReadout } from './TemperatureReadout';
+import { ReadingInput } from './ReadingInput';
+import { createTemperatureDraft, parseDraftReading } from './temperatureDraft';
 
 export type TemperatureSheetRequest = {
   profileId: string;
@@ -79,7 +68,6 @@ export function TemperatureSheet({
   }
 
   const { name } = profile;
-  const { text, unit } = draft;
   const result = parseDraftReading(draft, entry);
   const { reading } = result;
   const errors = findEntryErrors(draft, initialDraft, {
@@ -87,8 +75,6 @@ export function TemperatureSheet({
     nowMs,
     locale,
   });
-  const isComplete = hasCompleteInteger(text);
-  const readingError = isComplete || submitCount > 0 ? result.error : null;
   const localDate = getLocalDate(draft.timeMs ?? nowMs, locale.timeZone);
 
   function saveReading(): void {
@@ -120,33 +106,12 @@ export function TemperatureSheet({
       hasUnsavedChanges={form.hasUnsavedChanges}
       onSave={saveReading}
     >
-      <TemperatureReadout
-        {...{ text, unit, reading, submitCount }}
-        error={
-          readingError ? describeReadingError(readingError, unit) : undefined
-        }
-      />
-      {result.error === 'otherUnit' && (
-        <Button
-          variant="tinted"
-          title={t('sheet.useUnit', {
-            temperature: t(`value.${getOtherUnit(unit)}`, { value: text }),
-          })}
-          onPress={() => updateDraft({ unit: getOtherUnit(unit) })}
-        />
-      )}
-      {isComplete && (
-        <ReadingAdvice
-          result={result}
-          ageInMonths={getAgeInMonths(profile.birthDate, localDate)}
-        />
-      )}
-      <PresetChips
-        {...{ text, unit }}
+      <ReadingInput
+        {...{ draft, result, submitCount }}
         lastReading={lastReading ?? null}
-        onSelect={preset => updateDraft({ text: preset, isTyped: false })}
+        ageInMonths={getAgeInMonths(profile.birthDate, localDate)}
+        onChange={updateDraft}
       />
-      <Keypad onPressKey={key => updateDraft(typeKey(draft, key))} />
       <TimeField
         label={t('sheet.timeLabel')}
         isLabelHidden
