@@ -207,6 +207,16 @@ describe('a press on a reminder', () => {
     expect(screen.getByRole('heading', { name: 'People' })).toBeOnTheScreen();
   });
 
+  test('returns to a Dashboard that is lower in the stack', async () => {
+    const device = await renderWithReminder();
+    await press(/^Mia,/);
+    await press('Timeline');
+    await pressReminder(device, MIA_ID);
+    expect(queryMiaDashboard()).toBeOnTheScreen();
+    await press('Back');
+    expect(screen.getByRole('heading', { name: 'People' })).toBeOnTheScreen();
+  });
+
   test('is not repeated by a later change of tab', async () => {
     const device = await renderWithReminder();
     await pressReminder(device, MIA_ID);

@@ -37,6 +37,10 @@ export function SettingsScreen({ navigation }: Props): ReactElement {
   const { tempUnit, weightUnit, feverThresholdC } = useSettings();
   const productCount = useAppSelector(state => selectProducts(state).length);
 
+  function openThresholdSheet(): void {
+    openSheet(close => <FeverThresholdSheet onDone={close} />);
+  }
+
   return (
     <Screen header={<PageTitle title={t('title')} />}>
       <ScreenScroll>
@@ -63,9 +67,7 @@ export function SettingsScreen({ navigation }: Props): ReactElement {
             icon="chart-line"
             title={t('threshold.title')}
             value={formatTemperature({ celsius: feverThresholdC }, tempUnit)}
-            onPress={() =>
-              openSheet(close => <FeverThresholdSheet onDone={close} />)
-            }
+            onPress={openThresholdSheet}
           />
         </ListCard>
         <ListCard>

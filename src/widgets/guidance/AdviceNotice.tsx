@@ -20,6 +20,11 @@ function HelpSheet(): ReactElement {
 export function AdviceNotice({ message, severity }: Props): ReactElement {
   const { t } = useTranslation('guidance');
   const { openSheet } = useSheets();
+
+  function openHelpSheet(): void {
+    openSheet(() => <HelpSheet />);
+  }
+
   return (
     <Notice
       isAnnounced
@@ -30,7 +35,7 @@ export function AdviceNotice({ message, severity }: Props): ReactElement {
           variant="surface"
           icon="heart-pulse"
           title={t('help.title')}
-          onPress={() => openSheet(() => <HelpSheet />)}
+          onPress={openHelpSheet}
         />
       }
     />
