@@ -11,16 +11,14 @@ import { AppContent } from './AppContent';
 import { AppThemeProvider } from './AppThemeProvider';
 import { ErrorBoundary } from './ErrorBoundary';
 import { Lifecycle } from './Lifecycle';
+import { RemindersProvider } from './RemindersProvider';
+import { scheduleAfterFrame } from './scheduleAfterFrame';
 
 type Props = {
   services: Services;
   /** Multiplies the type sizes, for a renderer that has no system font scale. */
   fontScale?: number;
 };
-
-function scheduleAfterFrame(callback: () => void): void {
-  requestAnimationFrame(() => setTimeout(callback, 0));
-}
 
 export function App({ services, fontScale = 1 }: Props): ReactElement {
   const [store] = useState(() => createAppStore(services));
@@ -35,11 +33,13 @@ export function App({ services, fontScale = 1 }: Props): ReactElement {
           <StoreProvider store={store}>
             <PersistenceContext value={persistence}>
               <Lifecycle />
-              <AppThemeProvider fontScale={fontScale}>
-                <ErrorBoundary>
-                  <AppContent />
-                </ErrorBoundary>
-              </AppThemeProvider>
+              <RemindersProvider>
+                <AppThemeProvider fontScale={fontScale}>
+                  <ErrorBoundary>
+                    <AppContent />
+                  </ErrorBoundary>
+                </AppThemeProvider>
+              </RemindersProvider>
             </PersistenceContext>
           </StoreProvider>
         </ServicesContext>

@@ -12,7 +12,6 @@ import { WelcomeScreen } from '../../screens/welcome/WelcomeScreen';
 import type { RootRoutes } from '../../shared/navigation';
 import { useTheme } from '../../shared/theme';
 import { ToastHost } from '../../shared/ui';
-import { RemindersProvider } from '../RemindersProvider';
 import { useReminderPresses } from '../useReminderPresses';
 import { useUndoCancellation } from '../useUndoCancellation';
 import { STACK_OPTIONS } from './stackOptions';
@@ -56,17 +55,15 @@ export function RootNavigator(): ReactElement {
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
     >
-      <RemindersProvider>
-        <Stack.Navigator screenOptions={STACK_OPTIONS}>
-          {isDisclaimerAccepted ? (
-            <Stack.Screen name="Tabs">
-              {() => <TabNavigator onTabBarHeightChange={setTabBarHeight} />}
-            </Stack.Screen>
-          ) : (
-            <Stack.Screen name="Welcome" component={WelcomeScreen} />
-          )}
-        </Stack.Navigator>
-      </RemindersProvider>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+        {isDisclaimerAccepted ? (
+          <Stack.Screen name="Tabs">
+            {() => <TabNavigator onTabBarHeightChange={setTabBarHeight} />}
+          </Stack.Screen>
+        ) : (
+          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+        )}
+      </Stack.Navigator>
       <ToastHost
         bottomOffset={
           isDisclaimerAccepted ? tabBarHeight : WELCOME_TOAST_OFFSET

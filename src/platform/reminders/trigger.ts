@@ -34,7 +34,7 @@ async function getAlarmType(): Promise<AlarmType> {
 export async function createTrigger(reminder: Reminder): Promise<void> {
   await notifee.createChannel({
     id: CHANNEL_ID,
-    name: i18n.t('common:appName'),
+    name: i18n.t('reminders:switch.title'),
     importance: AndroidImportance.HIGH,
     sound: 'default',
   });
