@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   selectEpisodeById,
@@ -8,7 +9,7 @@ import {
   useAppSelector,
 } from '../../features/store';
 import type { EpisodeScreenProps } from '../../shared/navigation';
-import { useTheme } from '../../shared/theme';
+import { spacing, useTheme } from '../../shared/theme';
 import { BackHeader, Button, IconButton, Screen } from '../../shared/ui';
 import { Timeline } from '../../widgets/timeline/Timeline';
 
@@ -44,6 +45,7 @@ export function TimelineScreen({
       variant="tinted"
       icon="file-text"
       title={t('report')}
+      style={styles.reportButton}
       onPress={openReport}
     />
   );
@@ -60,3 +62,7 @@ export function TimelineScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  reportButton: { marginHorizontal: spacing.xs },
+});

@@ -11,7 +11,7 @@ const RING_PADDING = 3;
 
 type Props = ItemDescription & { item: ChartItem; geometry: ChartGeometry };
 
-/** A ring around the selected item, and its value and time on the side with more room. */
+/** A ring around the selected item, and its value and time above it, or below it near the top. */
 export function ChartCallout({
   item,
   geometry,
@@ -34,7 +34,7 @@ export function ChartCallout({
         };
   const offset = ring.height / 2 + spacing.xs;
   const edge =
-    y < geometry.height / 2
+    y < geometry.height / 3
       ? { top: y + offset }
       : { bottom: geometry.height - y + offset };
   return (

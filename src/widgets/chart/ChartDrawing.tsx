@@ -122,7 +122,7 @@ export const ChartDrawing = memo(function Drawing({
             key={getChartItemId(marker)}
             d={marker.stemPath}
             stroke={hues[marker.drug]}
-            strokeOpacity={marker.doses.length === 1 ? 0.3 : 0.9}
+            strokeOpacity={marker.doses.length === 1 ? 0.22 : 0.9}
           />
         ))}
         <Readings geometry={geometry} />

@@ -9,16 +9,19 @@ export function EpisodeNoteRow(props: EpisodeProps): ReactElement {
   const { t } = useTranslation('timeline');
   const { openSheet } = useSheets();
   const { note, profileId } = props.episode;
+
+  function openNoteSheet(): void {
+    openSheet(close => <EpisodeNoteSheet {...props} onDone={close} />, {
+      profileId,
+    });
+  }
+
   return (
     <ListRow
       icon="square-pen"
       title={note ? t('note.title') : t('note.add')}
       description={note ?? undefined}
-      onPress={() =>
-        openSheet(close => <EpisodeNoteSheet {...props} onDone={close} />, {
-          profileId,
-        })
-      }
+      onPress={openNoteSheet}
     />
   );
 }

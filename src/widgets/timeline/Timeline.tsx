@@ -98,7 +98,7 @@ export function Timeline(props: EpisodeProps): ReactElement {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_GUTTER, paddingBottom: spacing.lg },
-  header: { gap: spacing.md },
+  header: { gap: spacing.md, paddingTop: spacing.xs },
   dayHeading: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
   footer: { gap: spacing.lg, paddingTop: spacing.lg },
 });

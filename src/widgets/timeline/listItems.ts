@@ -21,7 +21,7 @@ export function isDose(entry: Entry): entry is DoseEntry {
   return 'drug' in entry;
 }
 
-/** Newest first, with a heading before each local day. Within a minute, a dose follows the reading in time. */
+/** Newest first, with a heading before each local day. A dose is listed above a reading of the same minute. */
 export function createListItems(
   { temperatures, doses }: ChartEntries,
   timeZone: string,
