@@ -96,7 +96,8 @@ export function computeChartGeometry(input: ChartInput): ChartGeometry {
     top: 0,
     bottom: height - TIME_AXIS_HEIGHT_EM * fontSize - drugs.length * laneHeight,
   };
-  const inset = markerSize * 0.7;
+  // Room for half a time label at each end.
+  const inset = estimateTextWidth('00:00', fontSize) / 2 + 1;
   const getX = scaleLinear(
     [range.fromMs, range.toMs],
     [plot.left + inset, plot.right - inset],

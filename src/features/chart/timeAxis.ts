@@ -30,8 +30,12 @@ type TimeAxis = {
 
 type Candidate = { epochMs: number; text: string };
 
-function listLocalDates({ range, locale }: TimeAxis, step: number): string[] {
-  const firstDate = getLocalDate(range.fromMs, locale.timeZone);
+/** Every `step`th local date from `firstDate` to the end of the range. */
+function listLocalDates(
+  { range, locale }: TimeAxis,
+  firstDate: string,
+  step: number,
+): string[] {
   const lastDate = getLocalDate(range.toMs, locale.timeZone);
   const dayCount = countDaysBetween(firstDate, lastDate);
   return Array.from({ length: Math.floor(dayCount / step) + 1 }, (_, index) =>
@@ -41,8 +45,9 @@ function listLocalDates({ range, locale }: TimeAxis, step: number): string[] {
 
 /** Local hours that are multiples of `step`. Midnight is labelled with the weekday. */
 function listHourCandidates(axis: TimeAxis, step: number): Candidate[] {
-  const { locale } = axis;
-  return listLocalDates(axis, 1).flatMap(date =>
+  const { range, locale } = axis;
+  const firstDate = getLocalDate(range.fromMs, locale.timeZone);
+  return listLocalDates(axis, firstDate, 1).flatMap(date =>
     Array.from({ length: 24 / step }, (_, index) => {
       const time = `${String(index * step).padStart(2, '0')}:00`;
       const [epochMs] = findEpochsMs({ date, time }, locale.timeZone);
@@ -72,7 +77,9 @@ function listDayCandidates(axis: TimeAxis): Candidate[] {
       : 'dayMonth';
   const widestText = formatDate('2000-12-28', style, locale);
   const step = Math.ceil(getLabelSpanMs(axis, widestText) / DAY_MS);
-  return listLocalDates(axis, step).map(date => ({
+  // The date of the first midnight in the range.
+  const firstDate = addDays(getLocalDate(range.fromMs - 1, locale.timeZone), 1);
+  return listLocalDates(axis, firstDate, step).map(date => ({
     epochMs: getStartOfDayMs(date, locale.timeZone),
     text: formatDate(date, style, locale),
   }));

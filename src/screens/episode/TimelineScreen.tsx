@@ -10,7 +10,8 @@ import {
 } from '../../features/store';
 import type { EpisodeScreenProps } from '../../shared/navigation';
 import { spacing, useTheme } from '../../shared/theme';
-import { BackHeader, Button, IconButton, Screen } from '../../shared/ui';
+import { BackHeader, Screen } from '../../shared/ui';
+import { ReportButton } from '../../widgets/history/ReportButton';
 import { Timeline } from '../../widgets/timeline/Timeline';
 
 export function TimelineScreen({
@@ -37,24 +38,19 @@ export function TimelineScreen({
   if (!episode || !profile) {
     return <Screen>{null}</Screen>;
   }
-  const openReport = (): void => navigation.navigate('Report', { episodeId });
-  const reportButton = isLargeText ? (
-    <IconButton icon="file-text" label={t('report')} onPress={openReport} />
-  ) : (
-    <Button
-      variant="tinted"
-      icon="file-text"
-      title={t('report')}
-      style={styles.reportButton}
-      onPress={openReport}
-    />
-  );
   return (
     <Screen
       header={
         <BackHeader
-          title={t('title', { name: profile.name })}
-          trailing={reportButton}
+          title={
+            isLargeText ? t('shortTitle') : t('title', { name: profile.name })
+          }
+          trailing={
+            <ReportButton
+              style={styles.reportButton}
+              onPress={() => navigation.navigate('Report', { episodeId })}
+            />
+          }
         />
       }
     >

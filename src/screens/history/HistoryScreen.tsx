@@ -17,6 +17,7 @@ import {
 } from '../../shared/ui';
 import { EpisodeList } from '../../widgets/history/EpisodeList';
 import { EVERYONE, PersonFilter } from '../../widgets/history/PersonFilter';
+import { ReportButton } from '../../widgets/history/ReportButton';
 
 export function HistoryScreen({
   navigation,
@@ -44,10 +45,7 @@ export function HistoryScreen({
     <PersonFilter value={profileId ?? EVERYONE} onChange={setFilter} />
   );
   const reportButton = hasProfiles && (
-    <Button
-      variant="tinted"
-      icon="file-text"
-      title={t('report')}
+    <ReportButton
       onPress={() => navigation.navigate('Report', { profileId })}
     />
   );

@@ -54,7 +54,7 @@ export function EpisodeCard({ episode, onPress }: Props): ReactElement | null {
         <Row gap={spacing.md}>
           {!isLargeText && <PersonBadge profile={profile} />}
           <Fill>
-            <Text variant="body" numberOfLines={isLargeText ? undefined : 2}>
+            <Text variant="body" numberOfLines={isLargeText ? 6 : 2}>
               {episode.note ? name + SEPARATOR + episode.note : name}
             </Text>
             <Text variant="caption" color="textSecondary">

@@ -40,7 +40,7 @@ function ThresholdLegend(): ReactElement {
           />
         </Svg>
       </View>
-      <Text variant="caption" color="textSecondary">
+      <Text variant="tabLabel" weight="regular" color="textSecondary">
         {t('feverFrom', { temperature })}
       </Text>
     </Row>

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useDeviceLocale } from '../../features/store';
 import { createStyles, spacing, useTheme } from '../../shared/theme';
 import { DrugBadge, Fill, IconBadge, Row, Tag, Text } from '../../shared/ui';
 import type { EntryDescription } from './describeEntry';
@@ -20,25 +19,24 @@ export function EntryContent({
 }: Props): ReactElement {
   const styles = useStyles();
   const { isLargeText } = useTheme();
-  const { uses24HourClock } = useDeviceLocale();
   const badge = isDose(entry) ? (
     <DrugBadge drug={entry.drug} size={BADGE_SIZE} />
   ) : (
     <IconBadge icon="thermometer" tone={status?.tone} size={BADGE_SIZE} />
   );
-  const timeStyle = uses24HourClock ? styles.time24Hour : styles.time12Hour;
+  const tag = status && (
+    <Tag {...status} icon={isDose(entry) ? 'flag' : undefined} />
+  );
+  const isTagBelow = tag !== null && (isDose(entry) || isLargeText);
 
   return (
     <Row stacking="stretch" gap={isLargeText ? 0 : 10} style={styles.row}>
-      <Text isTabular color="textSecondary" style={!isLargeText && timeStyle}>
+      <Text isTabular color="textSecondary" style={styles.time}>
         {time}
       </Text>
       {!isLargeText && badge}
       <Fill style={styles.texts}>
-        <Row wraps gap={spacing.xs} style={styles.titleRow}>
-          <Text variant="body">{title}</Text>
-          {status && !isDose(entry) && <Tag {...status} />}
-        </Row>
+        <Text variant="body">{title}</Text>
         {amount && (
           <Text variant="caption" color="textSecondary">
             {amount}
@@ -49,12 +47,9 @@ export function EntryContent({
             {entry.note}
           </Text>
         )}
-        {status && isDose(entry) && (
-          <View style={styles.flag}>
-            <Tag {...status} icon="flag" />
-          </View>
-        )}
+        {isTagBelow && <View style={styles.tagBelow}>{tag}</View>}
       </Fill>
+      {!isTagBelow && tag}
     </Row>
   );
 }
@@ -66,9 +61,8 @@ const useStyles = createStyles(({ fontScale, isLargeText }) => ({
     paddingLeft: isLargeText ? spacing.lg : spacing.xl,
     paddingRight: spacing.lg,
   },
-  time24Hour: { flexShrink: 0, minWidth: 42 * fontScale },
-  time12Hour: { flexShrink: 0, minWidth: 68 * fontScale },
+  // "AM" or "PM" wraps below the digits.
+  time: isLargeText ? {} : { flexShrink: 0, width: 44 * fontScale },
   texts: isLargeText ? {} : { flexBasis: 0 },
-  titleRow: { justifyContent: 'space-between' },
-  flag: { alignItems: 'flex-start', paddingVertical: spacing.xs },
+  tagBelow: { alignItems: 'flex-start', paddingVertical: spacing.xs },
 }));

@@ -12,7 +12,7 @@ import {
 } from '../../features/store';
 import { formatDay } from '../../shared/datetime';
 import { capitalizeFirstLetter } from '../../shared/format';
-import { SCREEN_GUTTER, spacing } from '../../shared/theme';
+import { SCREEN_GUTTER, spacing, useTheme } from '../../shared/theme';
 import { ScreenScroll, SectionLabel, Text } from '../../shared/ui';
 import { ActiveEpisodeCard } from './ActiveEpisodeCard';
 import { ChartCard } from './ChartCard';
@@ -35,6 +35,7 @@ function DayHeading({ localDate }: { localDate: string }): ReactElement {
 /** The chart and entries of an episode. A completed episode is read-only, except for its note. */
 export function Timeline(props: EpisodeProps): ReactElement {
   const { t } = useTranslation('timeline');
+  const { isLargeText } = useTheme();
   const { episode } = props;
   const isActive = episode.status === 'active';
   const doses = useAppSelector(state => selectEpisodeDoses(state, episode.id));
@@ -58,10 +59,18 @@ export function Timeline(props: EpisodeProps): ReactElement {
     [isActive, entryActions],
   );
 
+  const overview = (
+    <>
+      {/* At large text, a long name in the fixed header would cover the screen. */}
+      {isLargeText && <SectionLabel>{props.profile.name}</SectionLabel>}
+      {!isActive && <CompletedEpisodeCard {...props} />}
+    </>
+  );
+
   if (items.length === 0) {
     return (
       <ScreenScroll>
-        {!isActive && <CompletedEpisodeCard {...props} />}
+        {overview}
         <EmptyTimeline episode={episode} />
         {isActive && <ActiveEpisodeCard {...props} hasEntries={false} />}
       </ScreenScroll>
@@ -78,7 +87,7 @@ export function Timeline(props: EpisodeProps): ReactElement {
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View style={styles.header}>
-          {!isActive && <CompletedEpisodeCard {...props} />}
+          {overview}
           <ChartCard entries={{ temperatures, doses }} isActive={isActive} />
         </View>
       }
