@@ -5,11 +5,11 @@ import { View } from 'react-native';
 import { useDeviceLocale, useSettings } from '../../features/store';
 import { formatTime } from '../../shared/datetime';
 import { createStyles, radii } from '../../shared/theme';
-import { Divider, Touchable } from '../../shared/ui';
+import { Divider } from '../../shared/ui';
 import { describeEntry } from './describeEntry';
 import { EntryContent } from './EntryContent';
 import type { EntryItem } from './listItems';
-import { SwipeToDelete } from './SwipeToDelete';
+import { DeletableRow } from './DeletableRow';
 import type { EntryActions } from './useEntryActions';
 
 type Props = EntryActions & { item: EntryItem; isReadOnly: boolean };
@@ -21,7 +21,7 @@ export function EntryRow({
   editEntry,
   deleteEntry,
 }: Props): ReactElement {
-  const { t } = useTranslation(['timeline', 'common']);
+  const { t } = useTranslation('timeline');
   const styles = useStyles();
   const locale = useDeviceLocale();
   const { entry } = item;
@@ -42,25 +42,25 @@ export function EntryRow({
         item.isLastOfDay && styles.last,
       ]}
     >
-      {!item.isFirstOfDay && <Divider />}
       {isReadOnly ? (
         <View accessible>{content}</View>
       ) : (
-        <SwipeToDelete resetKey={entry} onDelete={handleDelete}>
-          <Touchable
-            label={[title, amount, status?.title, time, entry.note]
-              .filter(Boolean)
-              .join(', ')}
-            accessibilityHint={t('editHint')}
-            accessibilityActions={[
-              { name: 'delete', label: t('common:delete') },
-            ]}
-            onAccessibilityAction={handleDelete}
-            onPress={() => editEntry(entry)}
-          >
-            {content}
-          </Touchable>
-        </SwipeToDelete>
+        <DeletableRow
+          label={[title, amount, status?.title, time, entry.note]
+            .filter(Boolean)
+            .join(', ')}
+          hint={t('editHint')}
+          resetKey={entry}
+          onPress={() => editEntry(entry)}
+          onDelete={handleDelete}
+        >
+          {content}
+        </DeletableRow>
+      )}
+      {!item.isFirstOfDay && (
+        <View style={styles.divider}>
+          <Divider />
+        </View>
       )}
     </View>
   );
@@ -68,6 +68,8 @@ export function EntryRow({
 
 const useStyles = createStyles(({ colors }) => ({
   row: { backgroundColor: colors.surface, overflow: 'hidden' },
+  // Absolute, because the list ignores a height change of one point when it recycles a row.
+  divider: { position: 'absolute', top: 0, left: 0, right: 0 },
   first: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   last: {
     borderBottomLeftRadius: radii.card,

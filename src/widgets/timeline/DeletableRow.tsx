@@ -4,6 +4,7 @@ import {
   useLayoutEffect,
   useMemo,
 } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -14,14 +15,17 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { createStyles, durations } from '../../shared/theme';
-import { Icon } from '../../shared/ui';
+import { Icon, Touchable } from '../../shared/ui';
 
 const DELETE_DISTANCE = 88;
 const ACTIVATION_DISTANCE = 12;
 
 type Props = {
+  label: string;
+  hint: string;
   /** A change of identity moves the row back, because the list recycles this view for other entries. */
   resetKey: unknown;
+  onPress: () => void;
   onDelete: () => void;
   children: ReactNode;
 };
@@ -29,12 +33,17 @@ type Props = {
 /**
  * Releasing a left swipe beyond `DELETE_DISTANCE` deletes; a shorter one moves the row back.
  * The row never rests open. `withTiming` skips the motion under Reduce Motion.
+ * Screen readers get a Delete action instead.
  */
-export function SwipeToDelete({
+export function DeletableRow({
+  label,
+  hint,
   resetKey,
+  onPress,
   onDelete,
   children,
 }: Props): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const windowWidth = useWindowDimensions().width;
   const offsetX = useSharedValue(0);
@@ -69,6 +78,13 @@ export function SwipeToDelete({
     opacity: offsetX.get() < 0 ? 1 : 0,
   }));
 
+  function handlePress(): void {
+    // The row follows the pointer, so the release that ends a swipe is still inside it.
+    if (offsetX.get() === 0) {
+      onPress();
+    }
+  }
+
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
       <View collapsable={false}>
@@ -77,7 +93,17 @@ export function SwipeToDelete({
             <Icon name="trash-2" color="onGradient" />
           </View>
         </Animated.View>
-        <Animated.View style={[styles.row, rowStyle]}>{children}</Animated.View>
+        <Animated.View style={[styles.row, rowStyle]}>
+          <Touchable
+            label={label}
+            accessibilityHint={hint}
+            accessibilityActions={[{ name: 'delete', label: t('delete') }]}
+            onAccessibilityAction={onDelete}
+            onPress={handlePress}
+          >
+            {children}
+          </Touchable>
+        </Animated.View>
       </View>
     </GestureDetector>
   );
