@@ -33,7 +33,6 @@ export function ChartOverlay({ geometry }: Props): ReactElement {
   const tap = useMemo(
     () =>
       Gesture.Tap()
-        .withTestId('chartTap')
         .maxDistance(LABELLED_VIEW_SIZE / 2)
         .runOnJS(true)
         .onStart(position => {

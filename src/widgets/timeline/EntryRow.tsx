@@ -28,7 +28,16 @@ export function EntryRow({
   const description = describeEntry(entry, useSettings(), locale.region);
   const { title, amount, status } = description;
   const time = formatTime(item.epochMs, locale);
-  const content = <EntryContent {...description} entry={entry} time={time} />;
+  const content = (
+    <>
+      {!item.isFirstOfDay && (
+        <View style={styles.divider}>
+          <Divider />
+        </View>
+      )}
+      <EntryContent {...description} entry={entry} time={time} />
+    </>
+  );
   const handleDelete = useCallback(
     () => deleteEntry(entry, t('entryDeleted', { entry: title, time })),
     [deleteEntry, entry, t, title, time],
@@ -57,18 +66,13 @@ export function EntryRow({
           {content}
         </DeletableRow>
       )}
-      {!item.isFirstOfDay && (
-        <View style={styles.divider}>
-          <Divider />
-        </View>
-      )}
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   row: { backgroundColor: colors.surface, overflow: 'hidden' },
-  // Absolute, because the list ignores a height change of one point when it recycles a row.
+  // Absolute, so that a row has the same height wherever it is in its day.
   divider: { position: 'absolute', top: 0, left: 0, right: 0 },
   first: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   last: {
