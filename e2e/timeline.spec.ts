@@ -12,9 +12,12 @@ async function openTimeline(page: Page) {
   await press(page, 'Timeline');
 }
 
-async function getPosition(locator: Locator) {
-  const { x, y } = (await locator.boundingBox())!;
-  return { x, y };
+/** Relative to the document, which Playwright may scroll before a click. */
+function getPosition(locator: Locator) {
+  return locator.evaluate(element => {
+    const { x, y } = element.getBoundingClientRect();
+    return { x: x + window.scrollX, y: y + window.scrollY };
+  });
 }
 
 test('a swipe deletes a row, and Undo restores it in place', async ({

@@ -36,7 +36,13 @@ export function EntryContent({
       </Text>
       {!isLargeText && badge}
       <Fill style={styles.texts}>
-        <Text variant="body">{title}</Text>
+        {/* At the largest size of `body`, "(acetaminophen)" is wider than a small screen. */}
+        <Text
+          variant={isLargeText ? 'text' : 'body'}
+          weight={isLargeText ? 'semibold' : 'medium'}
+        >
+          {title}
+        </Text>
         {amount && (
           <Text variant="caption" color="textSecondary">
             {amount}
