@@ -17,6 +17,9 @@ import { storageStatusReducer } from './slices/storageStatusReducer';
 import { undoGenerationReducer } from './slices/undoGenerationReducer';
 import type { RootState, StoreServices } from './types';
 
+/** At the default of 32 ms, the development checks warn whenever the machine is busy. */
+const CHECK_WARNING_MS = 1000;
+
 export type AppDispatch = ThunkDispatch<
   RootState,
   StoreServices,
@@ -50,8 +53,12 @@ export function createAppStore({
       getDefaultMiddleware({
         thunk: { extraArgument: services },
         // These development checks would traverse every entry on every action.
-        immutableCheck: { ignoredPaths: ['records'] },
+        immutableCheck: {
+          ignoredPaths: ['records'],
+          warnAfter: CHECK_WARNING_MS,
+        },
         serializableCheck: {
+          warnAfter: CHECK_WARNING_MS,
           ignoredPaths: ['records'],
           ignoredActions: [storageLoaded.type, backupImported.type],
         },
