@@ -74,6 +74,15 @@ describe('a person created on both phones', () => {
   });
 });
 
+it('does not ask again about a matched person without entries', () => {
+  const phone = createHarnessWithChild();
+  const otherPhone = createStoreHarness();
+  otherPhone.addChild({ weightKg: 15 });
+  expect(sendFile(otherPhone, phone).questionCount).toBe(1);
+  expect(sendFile(otherPhone, phone).questionCount).toBe(0);
+  expect(getNames(phone)).toEqual(['Mia']);
+});
+
 it('keeps twins with different names apart', () => {
   const { phone, otherPhone } = createSeparatePhones({ name: 'Leo' });
   expect(sendFile(otherPhone, phone).questionCount).toBe(0);

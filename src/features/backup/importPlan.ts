@@ -12,11 +12,8 @@ import {
   selectCollections,
   selectNowMs,
 } from '../store';
-import {
-  findChangedFields,
-  type ImportSummary,
-  summarizeImport,
-} from './importSummary';
+import { type ImportSummary, summarizeImport } from './importSummary';
+import { findChangedFields } from './personChanges';
 
 export type MatchAnswer = ProfilePair & { isSamePerson: boolean };
 
@@ -39,14 +36,17 @@ function markAsImported(backup: Collections): Collections {
   };
 }
 
-/** A match that brings no episode leaves no trace, so without this rule every import would ask again. */
+/** A match that brings no entry may leave no trace, so without this rule every import would ask again. */
 function isMatchWithoutEffect(
   file: CollectionsIndex,
   { local, incoming }: ProfilePair,
 ): boolean {
   return (
     findChangedFields(local, mergeProfile(local, incoming)).length === 0 &&
-    !file.episodes.some(({ profileId }) => profileId === incoming.id)
+    !file.episodes.some(
+      ({ id, profileId }) =>
+        profileId === incoming.id && file.entriesByEpisodeId.has(id),
+    )
   );
 }
 

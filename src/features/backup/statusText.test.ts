@@ -33,7 +33,7 @@ it('describes everyone who is unwell, with the weekday of each time', () => {
     'Mia (16 kg)',
     'Temperature: 39.1 °C at 22:00 Tue.',
     'Paracetamol: last at 22:00 Tue, 240 mg · 10 ml of 120 mg/5 ml. 1 of 4 doses in 24 h. Next allowed at 02:00 Wed.',
-    'Ibuprofen: none logged in 24 h. Allowed as of 23:00 Tue.',
+    'Ibuprofen: none logged in 24 h. Allowed as of 23:00 Tue, if needed.',
   ]);
 });
 

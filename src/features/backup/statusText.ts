@@ -14,7 +14,7 @@ import {
 } from '../../shared/format';
 import { i18n } from '../../shared/i18n';
 import { type Drug, DRUGS, type Profile } from '../../shared/schemas';
-import type { DoseStatus } from '../dosing';
+import { selectAvailability } from '../people';
 import {
   type RootState,
   selectActiveEpisode,
@@ -57,26 +57,30 @@ function formatAbsoluteTime(state: RootState, epochMs: number): string {
   );
 }
 
-function describeNextDose(state: RootState, status: DoseStatus): string {
-  if (status.blockingReason === 'contraindicated') {
-    return i18n.t('backup:status.notSuitable');
+/** Follows the tile's availability, so the text never allows a dose that the tile does not. */
+function describeNextDose(
+  state: RootState,
+  profileId: string,
+  drug: Drug,
+): string {
+  const { nextAllowedAtMs } = selectDoseStatus(state, profileId, drug)!;
+  const time = formatAbsoluteTime(state, nextAllowedAtMs ?? selectNowMs(state));
+  switch (selectAvailability(state, profileId, drug)!) {
+    case 'notSuitable':
+      return i18n.t('backup:status.notSuitable');
+    case 'clockSkew':
+      return i18n.t('backup:status.checkDeviceTime');
+    case 'unknown':
+      return i18n.t('backup:status.unknown');
+    case 'atLimit':
+    case 'waiting':
+      return selectAreEarlierDosesUnknown(state)
+        ? i18n.t('backup:status.unknownAndWaiting', { time })
+        : i18n.t('backup:status.waiting', { time });
+    case 'allowed':
+    case 'unused':
+      return i18n.t('backup:status.allowed', { time });
   }
-  if (status.blockingReason === 'clockSkew') {
-    return i18n.t('backup:status.checkDeviceTime');
-  }
-  const isWaiting = status.nextAllowedAtMs !== null;
-  const time = formatAbsoluteTime(
-    state,
-    status.nextAllowedAtMs ?? selectNowMs(state),
-  );
-  if (selectAreEarlierDosesUnknown(state)) {
-    return isWaiting
-      ? i18n.t('backup:status.unknownAndWaiting', { time })
-      : i18n.t('backup:status.unknown');
-  }
-  return isWaiting
-    ? i18n.t('backup:status.waiting', { time })
-    : i18n.t('backup:status.allowed', { time });
 }
 
 function describeDrug(state: RootState, profileId: string, drug: Drug): string {
@@ -95,7 +99,7 @@ function describeDrug(state: RootState, profileId: string, drug: Drug): string {
         })
       : i18n.t('backup:status.noDose');
   const name = formatDrugName(drug, selectDeviceLocale(state).region);
-  return `${name}: ${history} ${describeNextDose(state, status)}`;
+  return `${name}: ${history} ${describeNextDose(state, profileId, drug)}`;
 }
 
 function describeTemperature(state: RootState, profileId: string): string {

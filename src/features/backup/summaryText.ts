@@ -10,7 +10,7 @@ import {
   COUNT_NAMES,
   type PersonChanges,
   type ProfileField,
-} from './importSummary';
+} from './personChanges';
 
 /** "2 new doses, 1 new temperature"; empty without counts. */
 export function describeCounts(counts: PersonChanges['counts']): string {

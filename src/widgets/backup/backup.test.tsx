@@ -66,9 +66,7 @@ describe('importing', () => {
     await press('Import');
     expect(readStoredCollection(device, 'profiles')).toHaveLength(1);
     expect(readStoredCollection(device, 'doses')).toHaveLength(2);
-    expect(getAnnouncements()).toContain(
-      'Imported. The timers are up to date.',
-    );
+    expect(getAnnouncements()).toContain('File imported');
   });
 
   it('says when a file has nothing new', async () => {
