@@ -15,6 +15,8 @@ export type PrintedReport = {
 
 /** Presses the Report screen's share button, and returns the tab that the share sheet's stand-in opens. */
 export async function openReportTab(page: Page): Promise<Page> {
+  // The stand-in calls `print`, and `page.pdf` rejects while that dialog is open.
+  await page.context().addInitScript('window.print = () => {};');
   const tabPromise = page.context().waitForEvent('page');
   await press(page, 'Share or print PDF');
   const tab = await tabPromise;

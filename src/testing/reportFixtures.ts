@@ -29,7 +29,13 @@ export function createTestReport(options: Options) {
   const profiles = [profile, createProfile({ id: 'profile-2', name: 'Leo' })];
   const locale = { ...LONDON_LOCALE, ...options.locale };
   return createReport({
-    records: buildRecordsState({ profiles, episodes, doses, temperatures }),
+    records: buildRecordsState({
+      profiles,
+      episodes,
+      doses,
+      temperatures,
+      products: [],
+    }),
     profile,
     period: options.range
       ? { kind: 'dates', ...options.range }

@@ -1,4 +1,5 @@
 import {
+  type DateStyle,
   type DeviceLocale,
   formatDate,
   formatDuration,
@@ -33,10 +34,14 @@ export type EntryText = {
 };
 
 /** "Tue 12 Jan 2027, 14:00". */
-export function formatInstant(epochMs: number, locale: DeviceLocale): string {
+export function formatInstant(
+  epochMs: number,
+  locale: DeviceLocale,
+  dateStyle: DateStyle = 'weekdayMedium',
+): string {
   const date = getLocalDate(epochMs, locale.timeZone);
   return i18n.t('report:instant', {
-    date: formatDate(date, 'weekdayMedium', locale),
+    date: formatDate(date, dateStyle, locale),
     time: formatTime(epochMs, locale),
   });
 }

@@ -22,7 +22,7 @@ it('measures an active episode until now', () => {
   expect(createSummary().keyFigures[1]).toEqual({
     label: 'Duration',
     value: '1 d 5 h',
-    details: ['From Tue 12 Jan 2027, 00:00', 'Ongoing'],
+    details: ['From Tue 12 Jan, 00:00', 'Ongoing'],
   });
 });
 
@@ -49,7 +49,7 @@ it('gives the time and amount of the last dose', () => {
   expect(summary.keyFigures[2]).toEqual({
     label: 'Last paracetamol',
     value: '200 mg',
-    details: ['Tue 12 Jan 2027, 15:00', '2 doses in total'],
+    details: ['Tue 12 Jan, 15:00', '2 doses in total'],
   });
 });
 
@@ -59,6 +59,13 @@ it('marks a last dose that precedes the period', () => {
     range: { startDate: '2027-01-13', endDate: '2027-01-13' },
   });
   expect(summary.keyFigures[2].details).toContain('Given before this period');
+});
+
+it('adds the year to times when the period spans two years', () => {
+  const summary = createSummary({
+    range: { startDate: '2026-12-01', endDate: '2027-01-13' },
+  });
+  expect(summary.keyFigures[2].details).toContain('Tue 12 Jan 2027, 10:00');
 });
 
 it('has no peak without readings', () => {

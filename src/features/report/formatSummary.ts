@@ -19,6 +19,8 @@ import type { Report } from './types';
 
 export type KeyFigure = { label: string; value: string; details: string[] };
 
+type TimeFormatter = (epochMs: number) => string;
+
 export type SummaryText = {
   period: string;
   age: string;
@@ -62,7 +64,10 @@ function formatExclusions({ profile, locale }: Report): string | null {
   return drugs ? i18n.t('report:exclusions', { drugs }) : null;
 }
 
-function formatPeak({ peak, settings, locale }: Report): KeyFigure {
+function formatPeak(
+  { peak, settings }: Report,
+  formatTime: TimeFormatter,
+): KeyFigure {
   const label = i18n.t('report:peak');
   if (!peak) {
     return { label, value: i18n.t('report:noReadings'), details: [] };
@@ -70,12 +75,15 @@ function formatPeak({ peak, settings, locale }: Report): KeyFigure {
   return {
     label,
     value: formatTemperature(peak, settings.tempUnit),
-    details: [formatInstant(Date.parse(peak.takenAt), locale)],
+    details: [formatTime(Date.parse(peak.takenAt))],
   };
 }
 
-function formatPeriodDuration(report: Report, nowMs: number): KeyFigure {
-  const { period, chart, locale } = report;
+function formatPeriodDuration(
+  { period, chart }: Report,
+  nowMs: number,
+  formatTime: TimeFormatter,
+): KeyFigure {
   const label = i18n.t('report:duration.label');
   if (period.kind === 'dates') {
     return {
@@ -90,17 +98,21 @@ function formatPeriodDuration(report: Report, nowMs: number): KeyFigure {
     label,
     value: formatDuration((endedAt ? Date.parse(endedAt) : nowMs) - startMs),
     details: [
-      i18n.t('report:duration.from', { time: formatInstant(startMs, locale) }),
+      i18n.t('report:duration.from', { time: formatTime(startMs) }),
       endedAt
         ? i18n.t('report:duration.to', {
-            time: formatInstant(Date.parse(endedAt), locale),
+            time: formatTime(Date.parse(endedAt)),
           })
         : i18n.t('report:duration.ongoing'),
     ],
   };
 }
 
-function formatLastDose(report: Report, drug: Drug): KeyFigure {
+function formatLastDose(
+  report: Report,
+  drug: Drug,
+  formatTime: TimeFormatter,
+): KeyFigure {
   const { locale } = report;
   const dose = report.lastDoses[drug];
   const count = report.doseCounts[drug];
@@ -114,7 +126,7 @@ function formatLastDose(report: Report, drug: Drug): KeyFigure {
     label,
     value: formatMg(dose.mg),
     details: [
-      formatInstant(Date.parse(dose.givenAt), locale),
+      formatTime(Date.parse(dose.givenAt)),
       count === 0
         ? i18n.t('report:lastDose.beforePeriod')
         : i18n.t('report:lastDose.periodCount', { count }),
@@ -127,6 +139,13 @@ export function formatSummary(report: Report, nowMs: number): SummaryText {
   const { period, locale } = report;
   const today = getLocalDate(nowMs, locale.timeZone);
   const { startDate, endDate } = getDateRange(period, today, locale.timeZone);
+  const isSingleYear = startDate.slice(0, 4) === endDate.slice(0, 4);
+  const formatTime: TimeFormatter = epochMs =>
+    formatInstant(
+      epochMs,
+      locale,
+      isSingleYear ? 'weekdayDayMonth' : 'weekdayMedium',
+    );
   return {
     period: formatDateRange(startDate, endDate, 'medium', locale),
     age: formatAgeLine(report, today, endDate),
@@ -134,9 +153,9 @@ export function formatSummary(report: Report, nowMs: number): SummaryText {
     exclusions: formatExclusions(report),
     episodeNote: period.kind === 'episode' ? period.episode.note : null,
     keyFigures: [
-      formatPeak(report),
-      formatPeriodDuration(report, nowMs),
-      ...DRUGS.map(drug => formatLastDose(report, drug)),
+      formatPeak(report, formatTime),
+      formatPeriodDuration(report, nowMs, formatTime),
+      ...DRUGS.map(drug => formatLastDose(report, drug, formatTime)),
     ],
   };
 }

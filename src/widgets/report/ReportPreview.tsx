@@ -12,7 +12,7 @@ import { createPreviewRows } from './previewRows';
 import { PreviewRowView } from './PreviewRowView';
 import { ReportSummary } from './ReportSummary';
 
-const CHART_HEIGHT = 200;
+const CHART_HEIGHT = 190;
 
 type Props = {
   report: Report | null;

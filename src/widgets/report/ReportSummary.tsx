@@ -52,9 +52,12 @@ export function ReportSummary({ report }: Props): ReactElement {
         <Text role="heading" variant="heading">
           {report.profile.name}
         </Text>
-        <Text variant="caption">
-          {age} · {weight}
-        </Text>
+        <View style={styles.facts}>
+          <Text variant="caption">{age}</Text>
+          <Text variant="caption" weight="semibold">
+            {weight}
+          </Text>
+        </View>
       </View>
       {exclusions && (
         <Row>
@@ -73,6 +76,7 @@ export function ReportSummary({ report }: Props): ReactElement {
 
 const useStyles = createStyles(({ colors, isLargeText }) => ({
   person: { gap: 2 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
     flexGrow: 1,
