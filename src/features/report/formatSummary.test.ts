@@ -26,6 +26,11 @@ it('measures an active episode until now', () => {
   });
 });
 
+it('ignores the seconds of the current minute', () => {
+  const summary = createSummary({}, '2027-01-12T10:20:45.000Z');
+  expect(summary.keyFigures[1].value).toBe('10 h 20 min');
+});
+
 it('measures a completed episode until its end', () => {
   const summary = createSummary({ episodes: [COMPLETED_EPISODE] });
   expect(summary.keyFigures[1].value).toBe('18 h');

@@ -4,6 +4,7 @@ import {
   formatDateRange,
   formatDuration,
   getLocalDate,
+  truncateToMinute,
 } from '../../shared/datetime';
 import {
   formatInlineDrugName,
@@ -94,14 +95,15 @@ function formatPeriodDuration(
   }
   const startMs = Date.parse(period.episode.startedAt);
   const { endedAt } = period.episode;
+  const endMs = endedAt ? Date.parse(endedAt) : truncateToMinute(nowMs);
   return {
     label,
-    value: formatDuration((endedAt ? Date.parse(endedAt) : nowMs) - startMs),
+    value: formatDuration(endMs - startMs),
     details: [
       i18n.t('report:duration.from', { time: formatTime(startMs) }),
       endedAt
         ? i18n.t('report:duration.to', {
-            time: formatTime(Date.parse(endedAt)),
+            time: formatTime(endMs),
           })
         : i18n.t('report:duration.ongoing'),
     ],

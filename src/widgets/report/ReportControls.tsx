@@ -17,6 +17,9 @@ import { usePersonPicker } from '../common/usePersonPicker';
 import { useEpisodePicker } from './useEpisodePicker';
 import type { ReportSelection } from './useReportSelection';
 
+/** Narrower fields wrap their text, so they move to their own line. */
+const MIN_FIELD_WIDTH = 170;
+
 type Props = { profile: Profile; selection: ReportSelection };
 
 type EpisodeFieldProps = {
@@ -71,7 +74,7 @@ function DateField({ bound, selection }: DateFieldProps): ReactElement {
   }
 
   return (
-    <View style={styles.equalWidth}>
+    <View style={styles.date}>
       <SelectField
         label={t(bound)}
         value={formatDate(range[bound], 'medium', locale)}
@@ -129,7 +132,7 @@ export function ReportControls({ profile, selection }: Props): ReactElement {
         />
       )}
       {mode === 'dates' && (
-        <Row stacking="stretch" style={styles.dates}>
+        <Row wraps style={styles.dates}>
           <DateField bound="startDate" selection={selection} />
           <DateField bound="endDate" selection={selection} />
         </Row>
@@ -141,7 +144,7 @@ export function ReportControls({ profile, selection }: Props): ReactElement {
 const useStyles = createStyles(({ isLargeText }) => ({
   controls: { gap: spacing.sm },
   person: { maxWidth: '100%' },
-  mode: { flexGrow: 1, minWidth: 170 },
-  dates: { alignItems: 'stretch' },
-  equalWidth: isLargeText ? {} : { flex: 1 },
+  mode: { flexGrow: 1, minWidth: MIN_FIELD_WIDTH },
+  dates: { alignItems: 'flex-start' },
+  date: { flexGrow: 1, flexBasis: isLargeText ? '100%' : MIN_FIELD_WIDTH },
 }));

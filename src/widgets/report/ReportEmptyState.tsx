@@ -36,5 +36,5 @@ export function ReportEmptyState({ selection }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { paddingTop: 2 * spacing.xxl },
+  container: { paddingTop: spacing.xl },
 });
