@@ -71,6 +71,16 @@ describe('selection', () => {
     ).toBeVisible();
   });
 
+  it('opens on the episode of the Timeline', async () => {
+    await renderApp({ records: RECORDS });
+    await press(/History/, 'tab');
+    await press(/^Mia.*18 Nov/);
+    await press('Report');
+    expect(
+      screen.getByRole('button', { name: 'Episode, 18 Nov 2026' }),
+    ).toBeVisible();
+  });
+
   it('previews the reasons of a flagged dose', async () => {
     await openReport();
     expect(
@@ -129,6 +139,19 @@ describe('selection', () => {
 });
 
 describe('without a report', () => {
+  it('offers to add a person after the only one is deleted', async () => {
+    await openReport({ records: { profiles: [createProfile()] } });
+    await press(/People/, 'tab');
+    await press(/^Mia,/);
+    await press('Edit Mia');
+    await press('Delete person');
+    await press('Delete');
+    await press(/History/, 'tab');
+    expect(screen.getByText('No one to report on yet')).toBeVisible();
+    await press('Add a person');
+    expect(screen.getByLabelText('Name')).toBeVisible();
+  });
+
   it('says that a person has no entries', async () => {
     await openReport();
     await press(/^Person,/);

@@ -6,7 +6,7 @@ const { textPrimary, textSecondary, iconMuted, progressTrack, background } =
   lightColors;
 const { danger, accent } = lightColors.tones;
 
-/** Rules, weight and shape carry all meaning, so the pages stay legible in black and white. iOS ignores the page counter. */
+/** Rules, weight and shape carry all meaning, so the pages stay legible in black and white. The page counter needs Chromium 131 or later. */
 export function renderStyles(pageSize: PageSize): Markup {
   return html`<style>
     @page {
