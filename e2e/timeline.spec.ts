@@ -110,9 +110,7 @@ test('a drag with a mouse deletes the row and opens no sheet', async ({
   await page.mouse.move(x + 100, y + 24, { steps: 10 });
   await page.mouse.up();
 
-  await expect(
-    getVisibleText(page, 'Paracetamol at 10:00 deleted'),
-  ).toBeVisible();
+  await expect(getControl(page, /^Undo/)).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();
 });
 
