@@ -92,7 +92,7 @@ describe('the amount', () => {
 
   test('is stored as delivered when the volume is rounded', async () => {
     const device = await openSheet({ profile: { weightKg: 16.4 } });
-    expectText(/= up to 246 mg/);
+    expectText(/16.4 kg = up to 246 mg/);
     await press('Save dose');
     expect(readDoses(device)).toMatchObject([{ mg: 240, ml: 10 }]);
   });

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { deleteDose, useAppSelector } from '../../features/store';
 import { formatDrugName } from '../../shared/format';
+import { Notice } from '../../shared/ui';
 import { EditActions } from '../entry/EditActions';
 import { findEntryErrors } from '../entry/entryDraft';
 import { EntrySheetLayout } from '../entry/EntrySheetLayout';
-import { TimeField } from '../entry/TimeField';
+import { TimeAndNoteFields } from '../entry/TimeAndNoteFields';
 import { useEntryForm } from '../entry/useEntryForm';
 import { AmountCard } from './AmountCard';
 import { DoseCalculation } from './DoseCalculation';
@@ -16,12 +17,12 @@ import {
   createDoseDraft,
   type DoseSheetRequest,
 } from './doseDraft';
-import { DoseNoteField } from './DoseNoteField';
 import { DoseNotices } from './DoseNotices';
 import { selectDoseReview } from './doseReview';
 import { ProductField } from './ProductField';
 import { useLimitsChoice } from './useLimitsChoice';
 import { useSaveDose } from './useSaveDose';
+import { hasVomitedPrefix, VomitedChip } from './VomitedChip';
 
 type Props = { request: DoseSheetRequest; onDone: () => void };
 
@@ -82,18 +83,20 @@ export function DoseSheet({ request, onDone }: Props): ReactElement | null {
           updateDraft(changeProduct(draft, product, { limits, isEditing }))
         }
       />
-      <TimeField
-        label={t('timeLabel')}
-        timeMs={draft.timeMs}
-        error={errors.time}
-        submitCount={submitCount}
-        onChange={timeMs => updateDraft({ timeMs })}
-      />
-      <DoseNoteField
-        note={draft.note}
-        error={errors.note}
-        submitCount={submitCount}
-        onChange={note => updateDraft({ note })}
+      <TimeAndNoteFields
+        {...{ form, errors }}
+        timeLabel={t('timeLabel')}
+        noteNotice={
+          hasVomitedPrefix(draft.note) && (
+            <Notice isAnnounced tone="warning" message={t('vomited.notice')} />
+          )
+        }
+        noteAccessory={
+          <VomitedChip
+            note={draft.note}
+            onChange={note => updateDraft({ note })}
+          />
+        }
       />
       {entry && (
         <EditActions

@@ -21,8 +21,7 @@ import type { TemperatureEntry } from '../../shared/schemas';
 import { EditActions } from '../entry/EditActions';
 import { findEntryErrors, hasErrors } from '../entry/entryDraft';
 import { EntrySheetLayout } from '../entry/EntrySheetLayout';
-import { NoteField } from '../entry/NoteField';
-import { TimeField } from '../entry/TimeField';
+import { TimeAndNoteFields } from '../entry/TimeAndNoteFields';
 import { useEntryForm } from '../entry/useEntryForm';
 import { ReadingInput } from './ReadingInput';
 import { createTemperatureDraft, parseDraftReading } from './temperatureDraft';
@@ -112,19 +111,10 @@ export function TemperatureSheet({
         ageInMonths={getAgeInMonths(profile.birthDate, localDate)}
         onChange={updateDraft}
       />
-      <TimeField
-        label={t('sheet.timeLabel')}
-        isLabelHidden
-        timeMs={draft.timeMs}
-        error={errors.time}
-        submitCount={submitCount}
-        onChange={timeMs => updateDraft({ timeMs })}
-      />
-      <NoteField
-        note={draft.note}
-        error={errors.note}
-        submitCount={submitCount}
-        onChange={note => updateDraft({ note })}
+      <TimeAndNoteFields
+        {...{ form, errors }}
+        timeLabel={t('sheet.timeLabel')}
+        isTimeLabelHidden
       />
       {entry && (
         <EditActions
