@@ -1,0 +1,92 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import * as store from '../../../features/store';
+import { createStampMs } from '../expected/data';
+import type { Command, ModelTemperature, StepContext } from '../types';
+import { commitChange, getStoredEntry } from './entryChanges';
+import { pickEntry, pickNote, pickPastTimeMs, pickProfile } from './inputs';
+
+const READINGS = [
+  { celsius: 34, enteredFahrenheit: null },
+  { celsius: 38.3, enteredFahrenheit: 101 },
+  { celsius: 39.5, enteredFahrenheit: null },
+  { celsius: 43, enteredFahrenheit: 109.4 },
+];
+
+function toInput(entry: ModelTemperature): store.TemperatureInput {
+  const { profileId, timeMs, celsius, enteredFahrenheit, note } = entry;
+  return { profileId, takenAtMs: timeMs, celsius, enteredFahrenheit, note };
+}
+
+function createLogCommand(
+  pickTimeMs: (context: StepContext) => number,
+): Command {
+  return context => {
+    const { phone, random } = context;
+    const profile = pickProfile(context);
+    if (!profile) {
+      return false;
+    }
+    const next = {
+      ...random.pickItem(READINGS),
+      kind: 'temperature',
+      profileId: profile.id,
+      timeMs: pickTimeMs(context),
+      note: pickNote(random),
+      updatedAtMs: phone.getNowMs(),
+    } as ModelTemperature;
+    commitChange(phone, store.logTemperature(toInput(next)), { next });
+    return true;
+  };
+}
+
+export const logTemperature = createLogCommand(({ phone }) =>
+  phone.getMinuteMs(),
+);
+export const logBackdatedTemperature = createLogCommand(pickPastTimeMs);
+
+function createEditCommand(
+  pickChanges: (context: StepContext) => Partial<ModelTemperature>,
+): Command {
+  return context => {
+    const { phone } = context;
+    const previous = pickEntry(context, 'temperature') as ModelTemperature;
+    if (!previous) {
+      return false;
+    }
+    const edited = { ...previous, ...pickChanges(context) };
+    const thunk = store.editTemperature(
+      getStoredEntry(phone, previous),
+      toInput(edited),
+    );
+    if (isDeepStrictEqual(edited, previous)) {
+      phone.dispatch(thunk);
+      return false;
+    }
+    const updatedAtMs = createStampMs(phone.getNowMs(), previous.updatedAtMs);
+    commitChange(phone, thunk, { previous, next: { ...edited, updatedAtMs } });
+    return true;
+  };
+}
+
+export const editTemperature = createEditCommand(context =>
+  context.random.pickItem([
+    { timeMs: pickPastTimeMs(context) },
+    { note: pickNote(context.random) },
+    context.random.pickItem(READINGS),
+  ]),
+);
+export const moveTemperature = createEditCommand(({ phone, random }) => ({
+  profileId: random.pickItem(phone.data.profiles).id,
+}));
+
+export const deleteTemperature: Command = context => {
+  const previous = pickEntry(context, 'temperature');
+  if (previous) {
+    const thunk = store.deleteTemperature(
+      getStoredEntry(context.phone, previous),
+    );
+    commitChange(context.phone, thunk, { previous });
+  }
+  return Boolean(previous);
+};
