@@ -12,6 +12,8 @@ import type {
 } from '../../shared/schemas';
 import type { DeviceState, Entry, RootState } from './types';
 
+export type EpisodeBounds = Partial<Pick<Episode, 'startedAt' | 'endedAt'>>;
+
 /** A log has only `next`, a deletion only `previous`, and an edit both. */
 export type EntryChange<E extends Entry> = {
   previous?: E;
@@ -20,6 +22,8 @@ export type EntryChange<E extends Entry> = {
   startedEpisode?: Episode;
   /** An episode to remove if the change leaves it empty. */
   discardedEpisodeId?: string;
+  /** The start or end that the episode of `previous` gets back, as far as its entries allow. */
+  restoredBounds?: EpisodeBounds;
 };
 
 export type Preselection = {

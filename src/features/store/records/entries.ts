@@ -49,13 +49,20 @@ export function applyEntryChange<E extends Entry>(
   groups: EntryGroups<E>,
   change: EntryChange<E>,
 ): void {
-  const { previous, next, startedEpisode, discardedEpisodeId } = change;
+  const { previous, next, startedEpisode, discardedEpisodeId, restoredBounds } =
+    change;
   if (startedEpisode) {
     addEpisode(draft, startedEpisode);
   }
   replaceEntry(groups, change);
   if (previous) {
     advanceEpisodeStart(draft, previous);
+  }
+  if (previous && restoredBounds) {
+    putEpisode(draft, {
+      ...draft.episodesById[previous.episodeId]!,
+      ...restoredBounds,
+    });
   }
   if (next) {
     putEpisode(draft, draft.episodesById[next.episodeId]!);

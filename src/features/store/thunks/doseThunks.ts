@@ -22,7 +22,6 @@ import {
 } from './doseProducts';
 import {
   assignActiveEpisode,
-  findOwnerId,
   invertEntryChange,
   reassignEpisode,
 } from './entryChanges';
@@ -42,11 +41,8 @@ function commitDoseChange(
 
     return createUndo(stateBefore, () => {
       const dose = (change.next ?? change.previous)!;
-      const previousOwnerId = findOwnerId(stateBefore, change.previous);
       const stored = findDose(getState(), dose);
-      const inverse = dispatch(
-        invertEntryChange(change, stored, previousOwnerId),
-      );
+      const inverse = dispatch(invertEntryChange(change, stored, stateBefore));
       if (inverse) {
         const productChange = invertProductChange(
           stateBefore,

@@ -1,6 +1,6 @@
 import { type Episode, episodeSchema } from '../../../shared/schemas';
-import type { EntryChange } from '../actions';
-import { getEntryTime, isActive } from '../records/queries';
+import type { EntryChange, EpisodeBounds } from '../actions';
+import { findEntryTimeRange, getEntryTime, isActive } from '../records/queries';
 import {
   selectActiveEpisode,
   selectEpisodeById,
@@ -64,15 +64,44 @@ export function reassignEpisode(
 }
 
 /**
+ * The bounds of `stateBefore` that `entry` has displaced and still defines. A start that
+ * another entry defined is omitted, since the reducer derives it from the remaining entries.
+ */
+function findDisplacedBounds(
+  stateBefore: RootState,
+  state: RootState,
+  entry: Entry,
+): EpisodeBounds | undefined {
+  const before = selectEpisodeById(stateBefore, entry.episodeId);
+  const episode = selectEpisodeById(state, entry.episodeId);
+  if (!before || !episode) {
+    return undefined;
+  }
+  const time = getEntryTime(entry);
+  const firstTimeBefore = findEntryTimeRange(
+    stateBefore.records,
+    before.id,
+  )?.first;
+  const displacesStart =
+    episode.startedAt === time && before.startedAt !== firstTimeBefore;
+  const displacesEnd =
+    episode.endedAt === time && episode.updatedAt === before.updatedAt;
+  return {
+    ...(displacesStart && { startedAt: before.startedAt }),
+    ...(displacesEnd && { endedAt: before.endedAt }),
+  };
+}
+
+/**
  * Returns the change that reverts `change`, or `undefined` if a later change made that moot.
- * `stored` is the entry's present version, and `previousOwnerId` the profile of `change.previous`.
+ * `stored` is the entry's present version, and `stateBefore` the state in which `change` was made.
  */
 export function invertEntryChange<E extends Entry>(
   change: EntryChange<E>,
   stored: E | undefined,
-  previousOwnerId: string | undefined,
+  stateBefore: RootState,
 ): AppThunk<EntryChange<E> | undefined> {
-  return dispatch => {
+  return (dispatch, getState) => {
     const { previous, next, startedEpisode } = change;
     if (Boolean(stored) !== Boolean(next)) {
       return undefined;
@@ -80,7 +109,10 @@ export function invertEntryChange<E extends Entry>(
     const removal = {
       previous: stored,
       discardedEpisodeId: startedEpisode?.id,
+      restoredBounds:
+        stored && findDisplacedBounds(stateBefore, getState(), stored),
     };
+    const previousOwnerId = findOwnerId(stateBefore, previous);
     if (!previous || !previousOwnerId) {
       return removal;
     }

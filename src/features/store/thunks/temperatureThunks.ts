@@ -11,7 +11,6 @@ import type { AppThunk, RootState, Undo } from '../types';
 import { createTimestamp } from './deviceThunks';
 import {
   assignActiveEpisode,
-  findOwnerId,
   invertEntryChange,
   reassignEpisode,
 } from './entryChanges';
@@ -46,17 +45,15 @@ function commitTemperatureChange(
   change: actions.TemperatureChange,
 ): AppThunk<Undo> {
   return (dispatch, getState) => {
-    const previousOwnerId = findOwnerId(getState(), change.previous);
+    const stateBefore = getState();
     dispatch(createAction(change));
 
-    return createUndo(getState(), () => {
+    return createUndo(stateBefore, () => {
       const stored = findTemperature(
         getState(),
         (change.next ?? change.previous)!,
       );
-      const inverse = dispatch(
-        invertEntryChange(change, stored, previousOwnerId),
-      );
+      const inverse = dispatch(invertEntryChange(change, stored, stateBefore));
       if (inverse) {
         dispatch(actions.temperatureChangeUndone(inverse));
       }

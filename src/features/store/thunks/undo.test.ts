@@ -1,5 +1,6 @@
 import {
   createHarnessWithChild,
+  getHourMs,
   getHourTimestamp,
   toDoseInput,
 } from '../../../testing/storeHarness';
@@ -34,6 +35,14 @@ describe('undoing a log', () => {
       doses: [],
       temperatures: [entry],
     });
+  });
+
+  it('restores the start of a reset episode after a back-dated entry', () => {
+    const { dispatch, getActiveEpisode, logDoseAt, profileId } =
+      createHarnessWithChild();
+    dispatch(resetEpisode(logDoseAt(profileId, 9).dose.episodeId));
+    dispatch(logDoseAt(profileId, 2).undo);
+    expect(getActiveEpisode(profileId).startedAt).toBe(getHourTimestamp(9));
   });
 
   it('finds an entry that has moved to another person', () => {
@@ -92,6 +101,18 @@ describe('undoing an edit', () => {
     dispatch(undo);
     expect(getDoses(profileId)).toEqual([
       { ...dose, updatedAt: getHourTimestamp(11) },
+    ]);
+  });
+
+  it('restores the end of a completed episode that the edit extended', () => {
+    const { dispatch, getCollections, logDoseAt, profileId } =
+      createHarnessWithChild();
+    const { dose } = logDoseAt(profileId, 2);
+    dispatch(endEpisode(dose.episodeId, getHourMs(4)));
+    const input = { ...toDoseInput(dose, profileId), givenAtMs: getHourMs(9) };
+    dispatch(dispatch(editDose(dose, input)));
+    expect(getCollections().episodes).toMatchObject([
+      { endedAt: getHourTimestamp(4) },
     ]);
   });
 
