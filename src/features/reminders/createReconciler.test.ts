@@ -105,6 +105,17 @@ describe('pending reminders', () => {
     expect(await harness.getPendingHours()).toEqual([22]);
   });
 
+  test('it goes by weight, like the tile, until the limits are chosen', async () => {
+    const harness = await createHarnessWithReminder();
+    const { dispatch, profileId } = harness;
+    dispatch(
+      updateProfile(profileId, { birthDate: '2015-01-12', weightKg: 40 }),
+    );
+    // The total is 2240 mg. Another 600 mg exceeds 60 mg/kg, but 1000 mg is within the adult limit.
+    [2, 6].forEach(hour => harness.logDoseAt(profileId, hour, { mg: 1000 }));
+    expect(await harness.getPendingHours()).toEqual([26]);
+  });
+
   test('an edit of the time moves it', async () => {
     const { dispatch, dose, profileId, getPendingHours } =
       await createHarnessWithReminder();

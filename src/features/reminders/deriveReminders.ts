@@ -8,6 +8,7 @@ import {
   selectActiveEpisode,
   selectDeviceLocale,
   selectDosesBetween,
+  selectDosingProfile,
   selectIsReminderEnabled,
   selectLastDose,
   selectLocalDate,
@@ -20,11 +21,12 @@ import {
  */
 function findWaitEndMs(
   state: RootState,
-  profile: Profile,
+  profileId: string,
   drug: Drug,
 ): number | null {
-  const lastDose = selectLastDose(state, profile.id, drug);
-  if (!lastDose) {
+  const profile = selectDosingProfile(state, profileId);
+  const lastDose = selectLastDose(state, profileId, drug);
+  if (!profile || !lastDose) {
     return null;
   }
   const lastDoseAtMs = Date.parse(lastDose.givenAt);
@@ -32,7 +34,7 @@ function findWaitEndMs(
   return calculateDoseStatus({
     profile,
     drug,
-    doses: selectDosesBetween(state, profile.id, windowStartMs, Infinity),
+    doses: selectDosesBetween(state, profileId, windowStartMs, Infinity),
     product: null,
     nowMs: lastDoseAtMs,
     localDate: selectLocalDate(state),
@@ -47,7 +49,7 @@ function deriveReminder(
   const isEnabled =
     selectActiveEpisode(state, profile.id) !== undefined &&
     selectIsReminderEnabled(state, profile.id, drug);
-  const fireAtMs = isEnabled ? findWaitEndMs(state, profile, drug) : null;
+  const fireAtMs = isEnabled ? findWaitEndMs(state, profile.id, drug) : null;
   if (fireAtMs === null) {
     return null;
   }

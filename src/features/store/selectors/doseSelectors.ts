@@ -67,6 +67,17 @@ export function selectPreselectedProduct(
   return profile ? findPreselectedProduct(profile, drug, state.products) : null;
 }
 
+/** The profile that waits are calculated for. Until the choice of limits is made, the lower ones apply: people pour from the tile. */
+export const selectDosingProfile = createKeyedSelector((profileId: string) =>
+  createStableSelector(
+    [state => selectProfileById(state, profileId), selectLocalDate],
+    (profile, localDate) =>
+      profile && needsLimitsChoice(profile, localDate)
+        ? { ...profile, isAdultOverride: false }
+        : profile,
+  ),
+);
+
 function isSameStatus(left?: DoseStatus, right?: DoseStatus): boolean {
   return (
     shallowEqual(left?.limits, right?.limits) &&
@@ -79,7 +90,7 @@ export const selectDoseStatus = createKeyedSelector(
   (profileId: string, drug: Drug) =>
     createStableSelector(
       [
-        state => selectProfileById(state, profileId),
+        state => selectDosingProfile(state, profileId),
         state => selectRecentDoses(state, profileId),
         state => selectLastDose(state, profileId, drug),
         state => selectPreselectedProduct(state, profileId, drug),
@@ -94,10 +105,7 @@ export const selectDoseStatus = createKeyedSelector(
         return (
           profile &&
           calculateDoseStatus({
-            // Until the choice is made, the lower limits apply: people pour from the tile.
-            profile: needsLimitsChoice(profile, localDate)
-              ? { ...profile, isAdultOverride: false }
-              : profile,
+            profile,
             drug,
             doses,
             product,
