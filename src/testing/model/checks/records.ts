@@ -35,6 +35,7 @@ export function checkRecords(phone: Phone): void {
 export function checkInvariants(phone: Phone): void {
   const state = phone.app.store.getState();
   const { profiles, episodes } = phone.getCollections();
+  const { dosesByEpisodeId, temperaturesByEpisodeId } = state.records;
   const violations = {
     profilesWithTwoActiveEpisodes: profiles.filter(
       ({ id }) =>
@@ -50,6 +51,10 @@ export function checkInvariants(phone: Phone): void {
     episodesWithInvalidEnd: episodes.filter(({ status, startedAt, endedAt }) =>
       status === 'active' ? endedAt !== null : !(endedAt >= startedAt),
     ),
+    unsortedEntryGroups: [dosesByEpisodeId, temperaturesByEpisodeId]
+      .flatMap(groups => Object.values(groups))
+      .map(group => group.map(entry => entry.givenAt ?? entry.takenAt))
+      .filter(times => times.some((time, index) => time < times[index - 1])),
     entriesOutsideAnEpisode: readActualData(state).entries.filter(
       ({ episodeId, timeMs }) => {
         const episode = findById(episodes, episodeId);

@@ -57,11 +57,11 @@ function importFile(context: StepContext, profileId?: string): boolean {
     return false;
   }
 
-  // The app may skip the question for a person without episodes, so theirs is always answered yes.
+  // The app may skip the question for a person without entries, so theirs is always answered yes.
   const confirmsNamesakes = random.pickBoolean(80);
   const isSamePerson = (incomingId: string) =>
     confirmsNamesakes ||
-    !file.episodes.some(episode => episode.profileId === incomingId);
+    !file.entries.some(entry => entry.profileId === incomingId);
   const backup = parseBackup(text, state.device);
   const answers: MatchAnswer[] = [];
   let plan = planImport(state, backup, answers);
