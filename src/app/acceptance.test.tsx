@@ -15,8 +15,7 @@ import {
   resumeAt,
   typeText,
 } from '../testing/renderApp';
-
-const ARMING_TIMEOUT_MS = 1000;
+import { LOG_ANYWAY_DELAY_MS } from '../widgets/dose/DoseWarningSheet';
 
 const expectText = text => expect(screen.getByText(text)).toBeOnTheScreen();
 const expectButton = name =>
@@ -45,7 +44,7 @@ async function saveParacetamol() {
 }
 
 async function logAnyway() {
-  await advanceTime(ARMING_TIMEOUT_MS);
+  await advanceTime(LOG_ANYWAY_DELAY_MS);
   await press('Log anyway');
 }
 

@@ -1,5 +1,10 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, AppState, type AppStateStatus } from 'react-native';
+import {
+  AccessibilityInfo,
+  AppState,
+  type AppStateStatus,
+  Dimensions,
+} from 'react-native';
 
 import {
   createScenarioValues,
@@ -15,6 +20,8 @@ import { LONDON_LOCALE } from './fixtures';
 
 const DEFAULT_NOW = '2027-01-12T12:00:00.000Z';
 
+const PHONE_WINDOW = { width: 390, height: 844, scale: 3 };
+
 const NO_RECORDS: Collections = {
   profiles: [],
   episodes: [],
@@ -25,6 +32,7 @@ const NO_RECORDS: Collections = {
 
 type Options = {
   now?: string;
+  fontScale?: number;
   locale?: Partial<DeviceLocale>;
   /** With neither `scenario` nor `records`, the app is a fresh install. */
   scenario?: ScenarioName;
@@ -53,6 +61,9 @@ async function mountApp(device: TestDevice) {
 export async function renderApp(options: Options = {}) {
   const { now = DEFAULT_NOW, scenario = 'empty', records, settings } = options;
   const locale = { ...LONDON_LOCALE, ...options.locale };
+  Dimensions.set({
+    window: { ...PHONE_WINDOW, fontScale: options.fontScale ?? 1 },
+  });
   jest.useFakeTimers({ now: Date.parse(now) });
   jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
   jest

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 
 import {
   createDose,
@@ -46,13 +45,6 @@ async function openHistory(records = {}) {
 
 const queryButton = (name: string | RegExp) =>
   screen.queryByRole('button', { name });
-
-// React Native's mock has a font scale of 2, at which the filter is always a picker.
-beforeAll(() => {
-  Dimensions.set({
-    window: { width: 390, height: 844, scale: 3, fontScale: 1 },
-  });
-});
 
 describe('the list', () => {
   test('speaks the dates, peak and dose counts of an episode', async () => {
