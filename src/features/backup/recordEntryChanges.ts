@@ -1,10 +1,10 @@
+import { groupBy } from '../../shared/collections';
 import { DAY_MS, MINUTE_MS, toTimestamp } from '../../shared/datetime';
 import type { DoseEntry } from '../../shared/schemas';
 import {
   type CollectionsIndex,
   type Entry,
   getOwnerId,
-  groupByKey,
   serializeEntryContent,
 } from '../store';
 import { incrementCount, type PersonChanges } from './personChanges';
@@ -27,7 +27,7 @@ export function recordEntryChanges(
   nowMs: number,
 ): void {
   const windowStart = toTimestamp(nowMs - DAY_MS);
-  const knownDosesByOwnerId = groupByKey(
+  const knownDosesByOwnerId = groupBy(
     after.doses.filter(({ id }) => before.entriesById.has(id)),
     dose => getOwnerId(after, dose),
   );

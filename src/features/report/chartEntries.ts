@@ -1,6 +1,6 @@
+import { groupBy } from '../../shared/collections';
 import type { ChartEntries, TimeRange } from '../chart';
 import { findPeakTemperature } from '../temperature';
-import { groupBy } from './groupBy';
 import type { ReportChart } from './types';
 
 /** More marks than this are slow to draw and cannot be told apart. */

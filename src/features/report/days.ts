@@ -1,7 +1,7 @@
+import { groupBy } from '../../shared/collections';
 import { getLocalDate } from '../../shared/datetime';
 import type { DoseEntry, Drug } from '../../shared/schemas';
 import { findPeakTemperature } from '../temperature';
-import { groupBy } from './groupBy';
 import type { DrugTotal, ReportDay, ReportEntry } from './types';
 
 /** Each dose is divided by its own `weightKgAtDose`, so a later weight changes no total. */

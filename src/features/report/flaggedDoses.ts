@@ -1,7 +1,7 @@
+import { groupBy } from '../../shared/collections';
 import { DAY_MS } from '../../shared/datetime';
 import type { DoseEntry } from '../../shared/schemas';
 import { assessStoredDose } from '../dosing';
-import { groupBy } from './groupBy';
 import type { FlaggedDose } from './types';
 
 const getDayIndex = (dose: DoseEntry): number =>

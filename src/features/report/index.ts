@@ -5,4 +5,3 @@ export * from './formatRows';
 export * from './formatSummary';
 export { formatPeriodOption, getDateRange } from './period';
 export * from './types';
-export * from './groupBy';

@@ -1,3 +1,4 @@
+import { findNoteError } from '../common/findNoteError';
 import { FUTURE_TOLERANCE_MS } from '../../features/dosing';
 import {
   type DeviceLocale,
@@ -5,7 +6,7 @@ import {
   getLocalDate,
 } from '../../shared/datetime';
 import { i18n } from '../../shared/i18n';
-import { NOTE_MAX_LENGTH, type Profile } from '../../shared/schemas';
+import type { Profile } from '../../shared/schemas';
 
 /** The form values that doses and temperatures share. */
 export type EntryDraft = {
@@ -40,13 +41,6 @@ function findTimeError(
   }
   return getLocalDate(timeMs, locale.timeZone) < profile.birthDate
     ? i18n.t('entry:time.beforeBirth', { name: profile.name })
-    : undefined;
-}
-
-function findNoteError(note: string): string | undefined {
-  const { length } = note.trim();
-  return length > NOTE_MAX_LENGTH
-    ? i18n.t('noteTooLong', { max: NOTE_MAX_LENGTH, length })
     : undefined;
 }
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatPeriodOption, groupBy } from '../../features/report';
+import { groupBy } from '../../shared/collections';
+import { formatPeriodOption } from '../../features/report';
 import {
   type RootState,
   selectDeviceLocale,

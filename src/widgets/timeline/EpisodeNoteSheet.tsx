@@ -2,12 +2,12 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { findNoteError } from '../common/findNoteError';
 import {
   selectEpisodeById,
   updateEpisodeNote,
   useAppStore,
 } from '../../features/store';
-import { NOTE_MAX_LENGTH } from '../../shared/schemas';
 import { Button, SheetLayout, TextField, useToasts } from '../../shared/ui';
 import type { EpisodeProps } from './useEpisodeActions';
 
@@ -23,11 +23,7 @@ export function EpisodeNoteSheet({
   const { showToast } = useToasts();
   const savedText = episode.note ?? '';
   const [text, setText] = useState(savedText);
-  const { length } = text.trim();
-  const error =
-    length > NOTE_MAX_LENGTH
-      ? t('common:noteTooLong', { max: NOTE_MAX_LENGTH, length })
-      : undefined;
+  const error = findNoteError(text);
 
   function saveNote(): void {
     if (error) {

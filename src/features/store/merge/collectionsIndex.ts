@@ -1,3 +1,4 @@
+import { groupBy } from '../../../shared/collections';
 import type { Collections, Episode, Profile } from '../../../shared/schemas';
 import type { Entry } from '../types';
 
@@ -14,20 +15,6 @@ export function indexById<Item extends { id: string }>(
   return new Map(items.map(item => [item.id, item]));
 }
 
-export function groupByKey<Item>(
-  items: Item[],
-  getKey: (item: Item) => string,
-): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groups.get(key) ?? [];
-    group.push(item);
-    groups.set(key, group);
-  }
-  return groups;
-}
-
 export function indexCollections(collections: Collections): CollectionsIndex {
   const entries = [...collections.doses, ...collections.temperatures];
   return {
@@ -35,7 +22,7 @@ export function indexCollections(collections: Collections): CollectionsIndex {
     profilesById: indexById(collections.profiles),
     episodesById: indexById(collections.episodes),
     entriesById: indexById(entries),
-    entriesByEpisodeId: groupByKey(entries, entry => entry.episodeId),
+    entriesByEpisodeId: groupBy(entries, entry => entry.episodeId),
   };
 }
 

@@ -1,10 +1,7 @@
+import { groupBy } from '../../../shared/collections';
 import { getNameKey } from '../../../shared/format';
 import type { Episode, Profile } from '../../../shared/schemas';
-import {
-  type CollectionsIndex,
-  getOwnerId,
-  groupByKey,
-} from './collectionsIndex';
+import { type CollectionsIndex, getOwnerId } from './collectionsIndex';
 
 export type ProfilePair = { local: Profile; incoming: Profile };
 
@@ -54,8 +51,8 @@ export function matchProfiles(
   incoming: CollectionsIndex,
   isSamePerson: (pair: ProfilePair) => boolean | undefined,
 ): ProfileMatches {
-  const episodeGroups = groupByKey(incoming.episodes, item => item.profileId);
-  const namesakeGroups = groupByKey(local.profiles, getPersonKey);
+  const episodeGroups = groupBy(incoming.episodes, item => item.profileId);
+  const namesakeGroups = groupBy(local.profiles, getPersonKey);
   const localIdsByIncomingId = new Map<string, string>();
   const candidatePairs: ProfilePair[] = [];
 

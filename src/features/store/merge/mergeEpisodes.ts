@@ -1,8 +1,9 @@
+import { groupBy } from '../../../shared/collections';
 import type { Episode } from '../../../shared/schemas';
 import { joinNotes } from '../records/episodes';
 import { compareEntries, getEntryTime, isActive } from '../records/queries';
 import type { Entry } from '../types';
-import { type CollectionsIndex, groupByKey } from './collectionsIndex';
+import { type CollectionsIndex } from './collectionsIndex';
 
 export type MergedEpisodes = {
   episodesById: Map<string, Episode>;
@@ -102,7 +103,7 @@ export function mergeEpisodes(
     }
   }
 
-  const episodeGroups = groupByKey(
+  const episodeGroups = groupBy(
     [...episodesById.values()],
     episode => episode.profileId,
   );
