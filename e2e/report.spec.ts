@@ -1,5 +1,6 @@
 import { expect, type Page, test } from '@playwright/test';
 
+import { STORAGE_ITEM_KEY } from '../dev/standIns/browserStorage';
 import { createStorageValues } from '../dev/scenarios';
 import { createFeverCourse } from '../dev/scenarios/createFeverCourse';
 import {
@@ -10,9 +11,6 @@ import {
 import { addSyrups } from '../dev/scenarios/family';
 import { DEFAULT_NOW, getControl, openApp, press } from './support/app';
 import { openReportTab, printReportTab } from './support/pdf';
-
-/** The `localStorage` item of the preview's storage stand-in. */
-const STORAGE_ITEM_KEY = 'feverDoseTracker';
 
 const MARKUP_NOTE = 'Was <38 & "ok" at bedtime. '.repeat(19).slice(0, 500);
 const UNBROKEN_NOTE = 'W'.repeat(500);

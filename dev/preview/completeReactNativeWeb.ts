@@ -24,6 +24,16 @@ function mirrorHiddenToInert(mutations: MutationRecord[]): void {
   }
 }
 
+/** A browser scrolls even an `overflow: hidden` element to reveal its focused child; a phone does not. */
+function resetClippedScroll({ target }: Event): void {
+  if (
+    target instanceof HTMLDivElement &&
+    getComputedStyle(target).overflow === 'hidden'
+  ) {
+    target.scrollTo(0, 0);
+  }
+}
+
 /** Adds the React Native APIs that the app or its libraries call and react-native-web lacks. */
 export function completeReactNativeWeb(): void {
   const inputState = TextInput.State as unknown as WebTextInputState;
@@ -33,6 +43,7 @@ export function completeReactNativeWeb(): void {
     focusElement(element as unknown as HTMLElement);
   AccessibilityInfo.announceForAccessibility = announceInLiveRegion;
 
+  document.addEventListener('scroll', resetClippedScroll, { capture: true });
   new MutationObserver(mirrorHiddenToInert).observe(document.body, {
     subtree: true,
     attributeFilter: ['aria-hidden'],

@@ -58,6 +58,7 @@ body {
 
 #announcements {
   position: absolute;
+  top: 0;
   width: 1px;
   height: 1px;
   overflow: hidden;

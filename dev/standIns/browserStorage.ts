@@ -1,17 +1,17 @@
 import type { KeyValueStorage } from '../../src/shared/services';
 import { createMemoryStorage, type MemoryStorage } from './memoryStorage';
 
-const ITEM_KEY = 'feverDoseTracker';
+export const STORAGE_ITEM_KEY = 'feverDoseTracker';
 
 /** Keeps all values in one `localStorage` item, so that `setMany` stays atomic. */
 export function createBrowserStorage(): MemoryStorage {
   const storage = createMemoryStorage(
-    JSON.parse(localStorage.getItem(ITEM_KEY) ?? '{}'),
+    JSON.parse(localStorage.getItem(STORAGE_ITEM_KEY) ?? '{}'),
   );
 
   function saveValues(): void {
     localStorage.setItem(
-      ITEM_KEY,
+      STORAGE_ITEM_KEY,
       JSON.stringify(Object.fromEntries(storage.values)),
     );
   }

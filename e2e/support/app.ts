@@ -35,7 +35,7 @@ export async function typeText(page: Page, label: Name, text: string) {
 
 /** Screens lower in a stack stay in the DOM, so text queries keep only what is displayed. */
 export function getVisibleText(page: Page, text: Name): Locator {
-  return page.getByText(text).filter({ visible: true });
+  return page.getByRole('main').getByText(text).filter({ visible: true });
 }
 
 /** Answers the open date or time picker. */
