@@ -18,7 +18,10 @@ completeReactNativeWeb();
 await Promise.all([...document.fonts].map(font => font.load()));
 
 const parameters = parsePreviewParameters(location.search);
+const servicesStartMs = performance.now();
 const services = createPreviewServices(parameters);
+// The benchmark subtracts this, since a phone does not generate its data at start-up.
+performance.measure('createServices', { start: servicesStartMs });
 
 createRoot(document.getElementById('root')!).render(
   <>

@@ -4,11 +4,11 @@ import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
+import { getBundlePath, MAX_BYTECODE_MB, PLATFORMS } from './bundleTargets';
 import { PROJECT_ROOT } from './projectPaths';
 import { runCommand, runReactNativeCli } from './runCommand';
 
-const PLATFORMS = ['ios', 'android'];
-const MAX_BYTECODE_BYTES = 5_300_000;
+const MAX_BYTECODE_BYTES = MAX_BYTECODE_MB * 1_000_000;
 const DEVELOPMENT_SOURCE_PATTERN =
   /^(dev|src\/testing|src\/platform\/testing)\//;
 
@@ -23,8 +23,8 @@ function formatMegabytes(byteCount: number): string {
 }
 
 async function buildBundle(platform: string): Promise<string> {
-  const outputDirectory = path.join(PROJECT_ROOT, 'build', platform);
-  const bundlePath = path.join(outputDirectory, 'index.bundle');
+  const bundlePath = getBundlePath(platform);
+  const outputDirectory = path.dirname(bundlePath);
   const workerCount = Math.ceil(availableParallelism() / PLATFORMS.length);
   rmSync(outputDirectory, { recursive: true, force: true });
   mkdirSync(outputDirectory, { recursive: true });
