@@ -12,10 +12,15 @@ import {
 } from '../expected/data';
 import { calculateLimits } from '../expected/dosing';
 import type { Command, ModelDose, StepContext } from '../types';
-import { commitChange, getStoredEntry } from './entryChanges';
+import {
+  commitChange,
+  createDeleteCommand,
+  openEditSheet,
+} from './entryChanges';
 import {
   pickEntry,
   pickNote,
+  pickOtherProfileId,
   pickPastTimeMs,
   pickProfile,
   pickStrength,
@@ -141,29 +146,27 @@ function createEditCommand(
 ): Command {
   return context => {
     const { phone } = context;
-    const previous = pickEntry(context, 'dose') as ModelDose;
-    if (!previous) {
+    const entry = pickEntry(context, 'dose') as ModelDose;
+    if (!entry) {
       return false;
     }
-    const edited = { ...previous, ...pickChanges(context, previous) };
-    const thunk = store.editDose(
-      getStoredEntry(phone, previous),
-      toDoseInput(edited),
-    );
+    const { original, previous } = openEditSheet(context, entry);
+    const edited = { ...entry, ...pickChanges(context, entry) };
+    const thunk = store.editDose(original, toDoseInput(edited));
     if (isDeepStrictEqual(edited, previous)) {
       phone.dispatch(thunk);
       return false;
     }
     const affectsFlags = ['profileId', 'drug', 'timeMs', 'mg'].some(
-      key => edited[key] !== previous[key],
+      key => edited[key] !== previous?.[key],
     );
     const next = {
       ...edited,
-      ...getEditedLimitFields(phone, previous, edited),
+      ...getEditedLimitFields(phone, entry, edited),
       loggedAtMs: affectsFlags
         ? createLoggedAtMs(phone, edited)
-        : previous.loggedAtMs,
-      updatedAtMs: createStampMs(phone.getNowMs(), previous.updatedAtMs),
+        : entry.loggedAtMs,
+      updatedAtMs: createStampMs(phone.getNowMs(), entry.updatedAtMs),
     };
     commitChange(phone, thunk, { previous, next });
     return true;
@@ -178,15 +181,8 @@ export const editDose = createEditCommand((context, dose) =>
     pickAmount(context, dose.limits.singleMaxMg),
   ]),
 );
-export const moveDose = createEditCommand(({ phone, random }) => ({
-  profileId: random.pickItem(phone.data.profiles).id,
+export const moveDose = createEditCommand((context, dose) => ({
+  profileId: pickOtherProfileId(context, dose),
 }));
 
-export const deleteDose: Command = context => {
-  const previous = pickEntry(context, 'dose');
-  if (previous) {
-    const thunk = store.deleteDose(getStoredEntry(context.phone, previous));
-    commitChange(context.phone, thunk, { previous });
-  }
-  return Boolean(previous);
-};
+export const deleteDose = createDeleteCommand('dose');

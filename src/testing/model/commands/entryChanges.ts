@@ -1,4 +1,9 @@
-import type { AppThunk, Undo } from '../../../features/store';
+import {
+  type AppThunk,
+  deleteDose,
+  deleteTemperature,
+  type Undo,
+} from '../../../features/store';
 import type { Phone } from '../createPhone';
 import { adoptProducts } from '../expected/adoption';
 import { createStampMs, findById } from '../expected/data';
@@ -7,12 +12,13 @@ import {
   discardEpisodeIfEmpty,
   type ModelChange,
 } from '../expected/entries';
-import type { Command, ModelEntry } from '../types';
+import type { Command, ModelEntry, StepContext } from '../types';
+import { pickEntry } from './inputs';
 
 const MAX_UNDO_COUNT = 4;
 
 /** The entry as a screen would pass it to a thunk. */
-export function getStoredEntry(phone: Phone, { id, kind }: ModelEntry) {
+function getStoredEntry(phone: Phone, { id, kind }: ModelEntry) {
   const { doses, temperatures } = phone.getCollections();
   return findById(kind === 'dose' ? doses : temperatures, id);
 }
@@ -80,6 +86,37 @@ export function commitChange(
     return true;
   }
   phone.undos.push({ undo, revertModel });
+}
+
+function deleteEntry(phone: Phone, previous: ModelEntry): void {
+  const createThunk = previous.kind === 'dose' ? deleteDose : deleteTemperature;
+  commitChange(phone, createThunk(getStoredEntry(phone, previous)), {
+    previous,
+  });
+}
+
+export function createDeleteCommand(kind: ModelEntry['kind']): Command {
+  return context => {
+    const entry = pickEntry(context, kind);
+    if (entry) {
+      deleteEntry(context.phone, entry);
+    }
+    return Boolean(entry);
+  };
+}
+
+/** `original` is what the sheet holds. Sometimes the entry is deleted under the sheet, and `previous` is `undefined`. */
+export function openEditSheet(
+  { phone, random }: StepContext,
+  entry: ModelEntry,
+) {
+  const original = getStoredEntry(phone, entry);
+  if (random.pickBoolean(90)) {
+    return { original, previous: entry };
+  }
+  deleteEntry(phone, entry);
+  phone.countEvent('entry deleted under its sheet');
+  return { original, previous: undefined };
 }
 
 /** Runs a recent undo, in any order. One that has run or is cancelled must change nothing. */

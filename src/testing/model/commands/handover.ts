@@ -58,21 +58,17 @@ function importFile(context: StepContext, profileId?: string): boolean {
   }
 
   // The app may skip the question for a person without entries, so theirs is always answered yes.
-  const confirmsNamesakes = random.pickBoolean(80);
+  const confirmsMatches = random.pickBoolean(80);
   const isSamePerson = (incomingId: string) =>
-    confirmsNamesakes ||
+    confirmsMatches ||
     !file.entries.some(entry => entry.profileId === incomingId);
   const backup = parseBackup(text, state.device);
   const answers: MatchAnswer[] = [];
   let plan = planImport(state, backup, answers);
   while (plan.status === 'needsAnswer') {
-    const { local, incoming } = plan.pair;
-    const isNamesake =
-      local.name === incoming.name && local.birthDate === incoming.birthDate;
     answers.push({
-      local,
-      incoming,
-      isSamePerson: isNamesake && isSamePerson(incoming.id),
+      ...plan.pair,
+      isSamePerson: isSamePerson(plan.pair.incoming.id),
     });
     phone.countEvent('import asked about a person');
     plan = planImport(state, backup, answers);

@@ -3,17 +3,17 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../shared/datetime';
 import type { Strength } from '../../../shared/schemas';
 import { createLiquidStrength } from '../../storeHarness';
 import type { Random } from '../random';
-import type { StepContext } from '../types';
+import type { ModelEntry, StepContext } from '../types';
 
 export const NAMES = ['Mia', 'Leo', 'Ava'];
 export const WEIGHTS_KG = [
-  3.9, 4, 4.9, 5, 6, 16, 16.4, 22.68, 39.9, 40, 44, 49.9, 50, 80,
+  3.9, 4, 4.9, 5, 6, 12, 16, 16.4, 22.68, 39.9, 40, 41.5, 44, 49.9, 50, 80,
 ];
 export const ADULT_OVERRIDES = [null, null, null, true, false];
 export const EXCLUSIONS = [[], [], [], ['paracetamol'], ['ibuprofen']];
 
-/** Just under 2 months, 3 months and 12 years, and two ages far from a boundary. */
-const AGES_DAYS = [58, 89, 1500, 4381, 12_000];
+/** Just under 2 months, 3 months and 12 years, and three ages far from a boundary. */
+const AGES_DAYS = [58, 89, 1500, 4381, 5000, 12_000];
 
 const STRENGTHS: Strength[] = [
   ...[20, 24, 50, 100].map(createLiquidStrength),
@@ -52,6 +52,15 @@ export function pickPastTimeMs({ phone, random }: StepContext): number {
 export function pickProfile({ phone, random }: StepContext) {
   const { profiles } = phone.data;
   return random.pickBoolean() ? profiles[0] : random.pickItem(profiles);
+}
+
+/** The entry's own person if there is nobody else. */
+export function pickOtherProfileId(
+  { phone, random }: StepContext,
+  { profileId }: ModelEntry,
+): string {
+  const others = phone.data.profiles.filter(({ id }) => id !== profileId);
+  return random.pickItem(others)?.id ?? profileId;
 }
 
 /** Mostly a recent one. */

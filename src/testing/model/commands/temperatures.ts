@@ -3,8 +3,18 @@ import { isDeepStrictEqual } from 'node:util';
 import * as store from '../../../features/store';
 import { createStampMs } from '../expected/data';
 import type { Command, ModelTemperature, StepContext } from '../types';
-import { commitChange, getStoredEntry } from './entryChanges';
-import { pickEntry, pickNote, pickPastTimeMs, pickProfile } from './inputs';
+import {
+  commitChange,
+  createDeleteCommand,
+  openEditSheet,
+} from './entryChanges';
+import {
+  pickEntry,
+  pickNote,
+  pickOtherProfileId,
+  pickPastTimeMs,
+  pickProfile,
+} from './inputs';
 
 const READINGS = [
   { celsius: 34, enteredFahrenheit: null },
@@ -46,24 +56,25 @@ export const logTemperature = createLogCommand(({ phone }) =>
 export const logBackdatedTemperature = createLogCommand(pickPastTimeMs);
 
 function createEditCommand(
-  pickChanges: (context: StepContext) => Partial<ModelTemperature>,
+  pickChanges: (
+    context: StepContext,
+    entry: ModelTemperature,
+  ) => Partial<ModelTemperature>,
 ): Command {
   return context => {
     const { phone } = context;
-    const previous = pickEntry(context, 'temperature') as ModelTemperature;
-    if (!previous) {
+    const entry = pickEntry(context, 'temperature') as ModelTemperature;
+    if (!entry) {
       return false;
     }
-    const edited = { ...previous, ...pickChanges(context) };
-    const thunk = store.editTemperature(
-      getStoredEntry(phone, previous),
-      toInput(edited),
-    );
+    const { original, previous } = openEditSheet(context, entry);
+    const edited = { ...entry, ...pickChanges(context, entry) };
+    const thunk = store.editTemperature(original, toInput(edited));
     if (isDeepStrictEqual(edited, previous)) {
       phone.dispatch(thunk);
       return false;
     }
-    const updatedAtMs = createStampMs(phone.getNowMs(), previous.updatedAtMs);
+    const updatedAtMs = createStampMs(phone.getNowMs(), entry.updatedAtMs);
     commitChange(phone, thunk, { previous, next: { ...edited, updatedAtMs } });
     return true;
   };
@@ -76,17 +87,8 @@ export const editTemperature = createEditCommand(context =>
     context.random.pickItem(READINGS),
   ]),
 );
-export const moveTemperature = createEditCommand(({ phone, random }) => ({
-  profileId: random.pickItem(phone.data.profiles).id,
+export const moveTemperature = createEditCommand((context, entry) => ({
+  profileId: pickOtherProfileId(context, entry),
 }));
 
-export const deleteTemperature: Command = context => {
-  const previous = pickEntry(context, 'temperature');
-  if (previous) {
-    const thunk = store.deleteTemperature(
-      getStoredEntry(context.phone, previous),
-    );
-    commitChange(context.phone, thunk, { previous });
-  }
-  return Boolean(previous);
-};
+export const deleteTemperature = createDeleteCommand('temperature');

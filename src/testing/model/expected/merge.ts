@@ -36,11 +36,11 @@ function findCandidates(
       findById(local.profiles, profile.id)?.id ??
       sharedEpisode?.profileId ??
       namesakeIds.find(id => entryOwnerIds.includes(id)),
-    namesakeIds,
+    possibleIds: [...namesakeIds, ...entryOwnerIds],
   };
 }
 
-/** Returns the local id of each incoming person. `isSamePerson` answers for a namesake. */
+/** Returns the local id of each incoming person. `isSamePerson` answers where the match is not certain. */
 function matchProfiles(
   local: ModelData,
   incoming: MergeSource,
@@ -52,11 +52,11 @@ function matchProfiles(
   const usedIds = candidates.map(({ certainId }) => certainId);
   return Object.fromEntries(
     incoming.profiles.map(({ id }, index) => {
-      const { certainId, namesakeIds } = candidates[index];
+      const { certainId, possibleIds } = candidates[index];
       const localId =
         certainId ??
-        namesakeIds.find(
-          namesakeId => !usedIds.includes(namesakeId) && isSamePerson(id),
+        possibleIds.find(
+          possibleId => !usedIds.includes(possibleId) && isSamePerson(id),
         ) ??
         id;
       usedIds.push(localId);

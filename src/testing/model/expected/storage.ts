@@ -35,6 +35,10 @@ function loadSavedData(phone: Phone): void {
     settings: { ...savedData.settings, ...Object.fromEntries(changedSettings) },
   };
   if (unsaved.profiles.length > 0 || unsaved.products.length > 0) {
+    phone.data.products = [
+      ...savedData.products,
+      ...unsaved.products.filter(({ isImported }) => !isImported),
+    ];
     const localIds = mergeIntoModel(phone, unsaved, () => true);
     phone.data.reminderChoices = [
       ...unsaved.reminderChoices.map(choice => ({
