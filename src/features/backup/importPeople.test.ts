@@ -74,6 +74,16 @@ describe('a person created on both phones', () => {
   });
 });
 
+it('keeps a dose with its person when only the other phone has matched two people', () => {
+  const { phone, otherPhone, profileId } = createSyncedPhones();
+  const namesakeId = phone.addChild();
+  phone.logTemperatureAt(namesakeId, 6);
+  importText(otherPhone, exportText(phone, namesakeId));
+  otherPhone.logDoseAt(profileId, 10);
+  sendFile(otherPhone, phone);
+  expect(phone.getDoses(profileId)).toHaveLength(2);
+});
+
 it('does not ask again about a matched person without entries', () => {
   const phone = createHarnessWithChild();
   const otherPhone = createStoreHarness();

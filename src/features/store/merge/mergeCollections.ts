@@ -14,6 +14,9 @@ import { mergeProfiles } from './mergeProfiles';
 
 export type MergedState = Pick<RootState, 'records' | 'products'>;
 
+/** Two parts and a hyphen fit the 64 characters of an id. */
+const DERIVED_ID_PART_LENGTH = 31;
+
 function replaceProfileIds(
   collections: Collections,
   newIds: Map<string, string>,
@@ -42,6 +45,43 @@ function replaceEpisodeIds<E extends Entry>(
   }));
 }
 
+/** Deterministic, so that a repeated import finds the episode again. The result satisfies `idSchema`. */
+function deriveEpisodeId({ id, profileId }: Episode): string {
+  return [id, profileId]
+    .map(part => part.replace(/-/g, '').slice(0, DERIVED_ID_PART_LENGTH))
+    .join('-');
+}
+
+/**
+ * If only the other phone has matched two people, an episode has a different person on
+ * each. It gets a new id, since its new entries would otherwise count for the wrong one.
+ */
+function renameConflictingEpisodes(
+  local: CollectionsIndex,
+  incoming: Collections,
+): Collections {
+  const newIds = new Map(
+    incoming.episodes
+      .filter(({ id, profileId }) => {
+        const localEpisode = local.episodesById.get(id);
+        return localEpisode && localEpisode.profileId !== profileId;
+      })
+      .map(episode => [episode.id, deriveEpisodeId(episode)]),
+  );
+  if (newIds.size === 0) {
+    return incoming;
+  }
+  return {
+    ...incoming,
+    episodes: incoming.episodes.map(episode => ({
+      ...episode,
+      id: newIds.get(episode.id) ?? episode.id,
+    })),
+    doses: replaceEpisodeIds(incoming.doses, newIds),
+    temperatures: replaceEpisodeIds(incoming.temperatures, newIds),
+  };
+}
+
 /**
  * Adds `incomingCollections` to `local` and deletes nothing, in time linear in the entries.
  * `localProfileIds` is the result of `matchProfiles`. docs/backup-format.md lists the rules.
@@ -52,7 +92,10 @@ export function mergeCollections(
   localProfileIds: Map<string, string>,
 ): MergedState {
   const incoming = indexCollections(
-    replaceProfileIds(incomingCollections, localProfileIds),
+    renameConflictingEpisodes(
+      local,
+      replaceProfileIds(incomingCollections, localProfileIds),
+    ),
   );
   const profilesById = mergeProfiles(local.profiles, incoming.profiles);
   const { episodesById, localIdsByIncomingId } = mergeEpisodes(local, incoming);
