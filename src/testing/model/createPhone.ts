@@ -8,6 +8,7 @@ import {
 import { truncateToMinute } from '../../shared/datetime';
 import { LONDON_LOCALE } from '../fixtures';
 import { launchApp } from './device/launchApp';
+import { type ListedReminder, listReminders } from './device/listReminders';
 import { createEmptyData } from './expected/data';
 import { createStorageModel, STORAGE_EVENT_HANDLERS } from './expected/storage';
 
@@ -60,6 +61,8 @@ export function createPhone({ name, worldClock, countEvent }: Options) {
     app: null as ReturnType<typeof launchApp>,
     /** The ids that the app has created in this step. */
     createdIds: [] as string[],
+    /** The reminders at the start of this step, or at its launch. */
+    previousReminders: [] as ListedReminder[],
 
     data: createEmptyData(),
     storageModel: createStorageModel(),
@@ -95,6 +98,7 @@ export function createPhone({ name, worldClock, countEvent }: Options) {
       phone.storageModel.pendingData = null;
       phone.unreadSinceMs = clock.getNowMs();
       phone.undos = [];
+      phone.previousReminders = await listReminders(reminderScheduler);
       const deviceLocale = {
         getLocale: () => ({ ...LONDON_LOCALE, timeZone: phone.timeZone }),
       };

@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { refreshDevice } from '../../features/store';
 import { checkFlags, checkTiles } from './checks/dosing';
 import { checkInvariants, checkRecords } from './checks/records';
-import { checkReminders, listReminders } from './checks/reminders';
+import { checkReminders } from './checks/reminders';
 import {
   checkChangesSaved,
   checkCorruptCopies,
@@ -12,6 +12,7 @@ import {
 } from './checks/storage';
 import { COMMAND_WEIGHTS, COMMANDS } from './commands';
 import { createPhone } from './createPhone';
+import { listReminders } from './device/listReminders';
 import { createRandom } from './random';
 import type { Command, StepContext } from './types';
 
@@ -35,7 +36,7 @@ async function runStep(
   phone.dispatch(refreshDevice());
   await phone.waitUntilIdle();
   phone.createdIds = [];
-  const previousReminders = await listReminders(phone);
+  phone.previousReminders = await listReminders(phone.reminderScheduler);
   const previousData = { ...phone.data };
 
   const tookEffect = await command(context);
@@ -46,7 +47,7 @@ async function runStep(
   checkInvariants(phone);
   checkTiles(phone);
   checkFlags(phone);
-  await checkReminders(phone, previousReminders);
+  await checkReminders(phone);
   if (isChanged) {
     checkChangesSaved(phone);
   }

@@ -1,6 +1,6 @@
 import { DAY_MS } from '../../../shared/datetime';
-import { DRUGS } from '../../../shared/schemas';
 import type { Phone } from '../createPhone';
+import { listReminders, type ListedReminder } from '../device/listReminders';
 import { findActiveEpisode } from '../expected/data';
 import { findWaitEndMs } from '../expected/dosing';
 import { isReminderEnabled } from '../expected/reminders';
@@ -8,24 +8,11 @@ import { areEarlierDosesUnknown } from '../expected/storage';
 import { listExpectedTiles } from './dosing';
 import { expectEqual } from './records';
 
-type Reminders = Awaited<ReturnType<typeof listReminders>>;
-
-/** The pending and the delivered reminders, as the user would read them. */
-export async function listReminders({ reminderScheduler }: Phone) {
-  const reminders = [
-    ...(await reminderScheduler.listPending()),
-    ...(await reminderScheduler.listDelivered()),
-  ];
-  return reminders.map(({ profileId, fireAtMs, title, body }) => ({
-    profileId,
-    fireAtMs,
-    title,
-    drug: DRUGS.find(drug => body.toLowerCase().includes(drug)),
-  }));
-}
-
-function expectSameReminders(actual: Reminders, expected: Reminders): void {
-  const serializeReminders = (reminders: Reminders) =>
+function expectSameReminders(
+  actual: ListedReminder[],
+  expected: ListedReminder[],
+): void {
+  const serializeReminders = (reminders: ListedReminder[]) =>
     reminders
       .map(
         ({ profileId, drug, fireAtMs, title }) =>
@@ -36,21 +23,20 @@ function expectSameReminders(actual: Reminders, expected: Reminders): void {
 }
 
 /** The reminders are left alone, except those that a recent dose of their drug could make early. */
-function checkRemindersKept(
-  phone: Phone,
-  actual: Reminders,
-  previous: Reminders,
-): void {
+function checkRemindersKept(phone: Phone, actual: ListedReminder[]): void {
   const recentDrugs = phone.data.entries
     .filter(({ timeMs }) => timeMs > phone.getMinuteMs() - DAY_MS)
     .map(entry => entry.drug);
   expectSameReminders(
     actual,
-    previous.filter(({ drug }) => !recentDrugs.includes(drug)),
+    phone.previousReminders.filter(({ drug }) => !recentDrugs.includes(drug)),
   );
 }
 
-function checkRemindersMatchTiles(phone: Phone, actual: Reminders): void {
+function checkRemindersMatchTiles(
+  phone: Phone,
+  actual: ListedReminder[],
+): void {
   const validReminders = listExpectedTiles(phone)
     .filter(
       ({ profile, drug, doses, limits }) =>
@@ -93,14 +79,10 @@ function checkRemindersMatchTiles(phone: Phone, actual: Reminders): void {
   );
 }
 
-/** `previous` are the reminders before the step. */
-export async function checkReminders(
-  phone: Phone,
-  previous: Reminders,
-): Promise<void> {
-  const actual = await listReminders(phone);
+export async function checkReminders(phone: Phone): Promise<void> {
+  const actual = await listReminders(phone.reminderScheduler);
   if (phone.unreadSinceMs !== null || areEarlierDosesUnknown(phone)) {
-    checkRemindersKept(phone, actual, previous);
+    checkRemindersKept(phone, actual);
   } else {
     checkRemindersMatchTiles(phone, actual);
   }

@@ -108,7 +108,7 @@ function createLogCommand(
       ...fields,
       ...limitFields,
       ...pickAmount(context, limitFields.limits.singleMaxMg),
-      loggedAtMs: createLoggedAtMs(phone, fields),
+      loggedAtMs: createLoggedAtMs(phone, { ...fields, timeMs: givenAtMs }),
       updatedAtMs: phone.getNowMs(),
     };
     commitChange(phone, store.logDose(toDoseInput(next, givenAtMs)), { next });
