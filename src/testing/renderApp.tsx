@@ -20,6 +20,7 @@ import { LONDON_LOCALE } from './fixtures';
 
 const DEFAULT_NOW = '2027-01-12T12:00:00.000Z';
 
+const FRAME_MS = 20;
 const PHONE_WINDOW = { width: 390, height: 844, scale: 3 };
 
 const NO_RECORDS: Collections = {
@@ -54,7 +55,8 @@ export async function advanceTime(durationMs: number) {
 async function mountApp(device: TestDevice) {
   render(<App services={device.services} />);
   await advanceTime(0);
-  await advanceTime(0);
+  // Persistence and reminders act after the frame that shows the loaded data.
+  await advanceTime(FRAME_MS);
 }
 
 /** Renders the whole app with stand-in services and fake timers, at 12:00 on 12 January 2027 in London by default. */
