@@ -9,7 +9,7 @@ import {
 
 const TODAY = '2027-01-12';
 
-const typeWeight = (text, unit = 'kg') => ({ text, unit, sourceKg: null });
+const typeWeight = (text, unit = 'kg') => ({ text, unit, storedKg: null });
 
 function parseForm(overrides, otherProfiles = []) {
   return createProfileFormSchema(TODAY, otherProfiles).safeParse({
@@ -49,14 +49,14 @@ describe('parseWeight', () => {
 });
 
 describe('changeWeightUnit', () => {
-  test('converts the text and keeps the kg', () => {
-    const input = changeWeightUnit(typeWeight('16'), 'lb');
+  test('converts a stored weight and keeps its kg', () => {
+    const input = changeWeightUnit(createWeightInput(16, 'kg'), 'lb');
     expect([input.text, parseWeight(input).weightKg]).toEqual(['35.3', 16]);
   });
 
-  test('keeps a text that is out of range in the previous unit', () => {
-    expect(changeWeightUnit(typeWeight('220'), 'lb')).toEqual(
-      typeWeight('220', 'lb'),
+  test('keeps a typed number, which then has the new unit', () => {
+    expect(changeWeightUnit(typeWeight('70'), 'lb')).toEqual(
+      typeWeight('70', 'lb'),
     );
   });
 });

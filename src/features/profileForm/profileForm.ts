@@ -33,8 +33,8 @@ const DISPLAYED_MIN_KG = { kg: WEIGHT_RANGE_KG.min, lb: 1.55 };
 export type WeightInput = {
   text: string;
   unit: WeightUnit;
-  /** The weight that `text` was printed from. While `text` is unchanged it is used, so that rounding rewrites nothing. */
-  sourceKg: number | null;
+  /** Used while `text` still shows it, so that rounding to the displayed decimals rewrites nothing. */
+  storedKg: number | null;
 };
 
 type WeightResult =
@@ -45,17 +45,21 @@ export function createWeightInput(
   unit: WeightUnit,
 ): WeightInput {
   const text = weightKg === null ? '' : formatWeightValue(weightKg, unit);
-  return { text, unit, sourceKg: weightKg };
+  return { text, unit, storedKg: weightKg };
 }
 
-export function parseWeight({
-  text,
-  unit,
-  sourceKg,
-}: WeightInput): WeightResult {
-  if (sourceKg !== null && text === formatWeightValue(sourceKg, unit)) {
-    return { weightKg: sourceKg, error: null };
+function isStoredWeight(
+  input: WeightInput,
+): input is WeightInput & { storedKg: number } {
+  const { text, unit, storedKg } = input;
+  return storedKg !== null && text === formatWeightValue(storedKg, unit);
+}
+
+export function parseWeight(input: WeightInput): WeightResult {
+  if (isStoredWeight(input)) {
+    return { weightKg: input.storedKg, error: null };
   }
+  const { text, unit } = input;
   const { value, error } = parseDecimal(text);
   if (error !== null) {
     const key =
@@ -76,15 +80,14 @@ export function parseWeight({
   return { weightKg, error: null };
 }
 
-/** Converts a valid weight. Invalid text is kept, since the unit may be what made it invalid. */
+/** A stored weight is converted. A typed number is kept, since people type it first and then choose its unit. */
 export function changeWeightUnit(
   input: WeightInput,
   unit: WeightUnit,
 ): WeightInput {
-  const { weightKg } = parseWeight(input);
-  return weightKg === null
-    ? { ...input, unit }
-    : createWeightInput(weightKg, unit);
+  return isStoredWeight(input)
+    ? createWeightInput(input.storedKg, unit)
+    : { ...input, unit };
 }
 
 /** "Adult" falls back to "Automatic" while the weight rules it out. */
