@@ -1,1 +1,2 @@
+export * from './applyProfileEdits';
 export * from './profileForm';

@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { needsLimitsChoice } from '../../features/dosing';
+import { applyProfileEdits } from '../../features/profileForm';
 import {
   addProfile,
   type ProfileFields,
@@ -26,8 +28,13 @@ export function useSaveProfile(profile: Profile | undefined): SaveProfile {
   const { showToast } = useToasts();
   const askWeight = useWeightQuestion();
   const askLimits = useLimitsQuestion();
+  const [initialProfile] = useState(profile);
 
-  return async (typedFields, enteredUnit) => {
+  return async (formFields, enteredUnit) => {
+    const typedFields =
+      profile && initialProfile
+        ? applyProfileEdits(profile, initialProfile, formFields)
+        : formFields;
     const isWeightKnown =
       profile?.weightKg === typedFields.weightKg &&
       profile.birthDate === typedFields.birthDate;

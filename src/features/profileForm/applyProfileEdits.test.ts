@@ -1,0 +1,20 @@
+import { createProfile } from '../../testing/fixtures';
+import { applyProfileEdits } from './applyProfileEdits';
+
+test('an edit keeps the weight and exclusion that were imported while the form was open', () => {
+  const imported = createProfile({
+    weightKg: 14,
+    excludedDrugs: ['ibuprofen'],
+  });
+  const formFields = {
+    name: 'Mia Rose',
+    birthDate: '2022-09-03',
+    weightKg: 16,
+    isAdultOverride: null,
+    excludedDrugs: [],
+  };
+  expect(applyProfileEdits(imported, createProfile(), formFields)).toEqual({
+    ...imported,
+    name: 'Mia Rose',
+  });
+});
