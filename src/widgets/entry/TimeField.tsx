@@ -62,7 +62,12 @@ export function TimeField({
     if (picked === null || shallowEqual(picked, value)) {
       return;
     }
-    const { epochMs } = resolvePickedTime(picked, clock.getNowMs(), timeZone);
+    const { epochMs } = resolvePickedTime(
+      picked,
+      clock.getNowMs(),
+      timeZone,
+      timeMs ?? nowMs,
+    );
     // A future time is kept, and `findEntryErrors` reports it.
     onChange(epochMs ?? findEpochsMs(picked, timeZone)[0]);
   }
