@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isWeightStale, STALE_WEIGHT_DAYS } from '../../features/dosing';
 import {
   type RootState,
   selectActiveEpisode,
@@ -131,6 +132,13 @@ export function DoseNotices({
       )}
       {isSuitable && drug === 'paracetamol' && isYoungInfant && (
         <Notice tone="warning" icon="info" message={t('notice.youngInfant')} />
+      )}
+      {!isEditing && isWeightStale(profile, nowMs, review.localDate) && (
+        <Notice
+          tone="warning"
+          icon="scale"
+          message={t('notice.staleWeight', { name, days: STALE_WEIGHT_DAYS })}
+        />
       )}
       {otherDrugDose && (
         <Notice

@@ -241,6 +241,21 @@ describe('the note', () => {
 });
 
 describe('saving', () => {
+  test('announces no violation against the dose that it stored', async () => {
+    await openSheet();
+    await press('Save dose');
+    expect(getAnnouncements().at(-1)).toMatch(/^Paracetamol logged for Mia/);
+  });
+
+  test('closing with a changed time asks first', async () => {
+    await openSheet();
+    await press('1 h ago', 'radio');
+    await press('Close');
+    expect(
+      screen.getByRole('heading', { name: 'Discard your changes?' }),
+    ).toBeOnTheScreen();
+  });
+
   test('names the person and can be undone', async () => {
     const device = await openSheet();
     await press('Save dose');

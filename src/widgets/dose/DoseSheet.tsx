@@ -32,14 +32,15 @@ export function DoseSheet({ request, onDone }: Props): ReactElement | null {
   const isEditing = entry !== undefined;
   const form = useEntryForm({
     createDraft: state => createDoseDraft(state, request),
-    isEditing,
     onDone,
   });
   const { draft, submitCount, updateDraft } = form;
   const saveDose = useSaveDose(form, request);
   const ensureLimitsChoice = useLimitsChoice();
-  const review = useAppSelector(state =>
-    selectDoseReview(state, draft, request),
+  // The closing sheet keeps its last review. A new one would find the dose too early after itself.
+  const review = useAppSelector(
+    state => selectDoseReview(state, draft, request),
+    (previous, next) => previous === next || form.isCommitted(),
   );
   if (!review) {
     return null;

@@ -1,4 +1,8 @@
-import { getDoseLimits, isSameStrength } from '../../features/dosing';
+import {
+  getDeliveredMg,
+  getDoseLimits,
+  isSameStrength,
+} from '../../features/dosing';
 import {
   type DoseInput,
   type RootState,
@@ -21,6 +25,8 @@ import {
   parseAmount,
   toAmountText,
 } from './doseAmount';
+
+const PLAUSIBLE_DOSE_FACTOR = 3;
 
 export type DoseSheetRequest = {
   profileId: string;
@@ -124,7 +130,15 @@ export function changeProduct(
   const amountText = draft.isAmountSuggested
     ? suggestAmountText(limits, product)
     : toAmountText(convertMgToQuantity(amount?.mg ?? 0, product));
-  const isReplaced = hasSameUnit && amountText !== draft.amountText;
+  // "10" typed before any strength was chosen counts as mg, but probably meant ml.
+  const mayBeQuantity =
+    amount !== null &&
+    product !== null &&
+    draft.product === null &&
+    getDeliveredMg(amount.quantity, product) <=
+      PLAUSIBLE_DOSE_FACTOR * limits.singleMaxMg;
+  const isReplaced =
+    (hasSameUnit || mayBeQuantity) && amountText !== draft.amountText;
   return {
     product,
     amountText,

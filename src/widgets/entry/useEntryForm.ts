@@ -15,7 +15,6 @@ import type { EntryDraft } from './entryDraft';
 
 type Options<Draft> = {
   createDraft: (state: RootState) => Draft;
-  isEditing: boolean;
   onDone: () => void;
 };
 
@@ -23,8 +22,8 @@ export type EntryForm<Draft> = {
   draft: Draft;
   initialDraft: Draft;
   submitCount: number;
-  /** A typed note, or any change to an existing entry. */
   hasUnsavedChanges: boolean;
+  isCommitted(): boolean;
   updateDraft(changes: Partial<Draft>): void;
   /** Counts a submission and returns the state at the time of the tap, or `null` once a change is committed. */
   beginSubmit(): RootState | null;
@@ -35,7 +34,6 @@ export type EntryForm<Draft> = {
 /** The state of an entry sheet. It closes the sheet if the draft's profile is deleted. */
 export function useEntryForm<Draft extends EntryDraft>({
   createDraft,
-  isEditing,
   onDone,
 }: Options<Draft>): EntryForm<Draft> {
   const store = useAppStore();
@@ -58,9 +56,8 @@ export function useEntryForm<Draft extends EntryDraft>({
     draft,
     initialDraft,
     submitCount,
-    hasUnsavedChanges: isEditing
-      ? !shallowEqual(draft, initialDraft)
-      : draft.note.trim() !== '',
+    hasUnsavedChanges: !shallowEqual(draft, initialDraft),
+    isCommitted: () => isCommittedRef.current,
     updateDraft: changes => setDraft(current => ({ ...current, ...changes })),
     beginSubmit() {
       if (isCommittedRef.current) {
@@ -74,8 +71,8 @@ export function useEntryForm<Draft extends EntryDraft>({
       if (isCommittedRef.current) {
         return;
       }
-      const undo = store.dispatch(change);
       isCommittedRef.current = true;
+      const undo = store.dispatch(change);
       onDone();
       showUndoToast(message, undo);
     },

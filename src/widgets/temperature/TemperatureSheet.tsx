@@ -50,7 +50,6 @@ export function TemperatureSheet({
   const form = useEntryForm({
     createDraft: state =>
       createTemperatureDraft(profileId, selectSettings(state).tempUnit, entry),
-    isEditing: entry !== undefined,
     onDone,
   });
   const { draft, initialDraft, submitCount, updateDraft } = form;

@@ -63,6 +63,14 @@ export function Sheet({
     }
   }, [hasUnsavedChanges, confirmDiscard, onDismiss]);
 
+  const dismissKeyboardOrSheet = useCallback(() => {
+    if (Keyboard.isVisible()) {
+      Keyboard.dismiss();
+    } else {
+      requestDismissal();
+    }
+  }, [requestDismissal]);
+
   const endTransition = useEffectEvent(() =>
     isClosing ? onClosed() : setIsOpen(true),
   );
@@ -81,16 +89,12 @@ export function Sheet({
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',
       () => {
-        if (Keyboard.isVisible()) {
-          Keyboard.dismiss();
-        } else {
-          requestDismissal();
-        }
+        dismissKeyboardOrSheet();
         return true;
       },
     );
     return () => subscription.remove();
-  }, [isTop, requestDismissal]);
+  }, [isTop, dismissKeyboardOrSheet]);
 
   const controls = useMemo(
     () => ({ isOpen, requestDismissal, setHasUnsavedChanges }),
@@ -99,7 +103,10 @@ export function Sheet({
 
   return (
     <View aria-hidden={!isTop} collapsable={false} style={styles.layer}>
-      <SheetBackdrop animatedIndex={animatedIndex} onPress={requestDismissal} />
+      <SheetBackdrop
+        animatedIndex={animatedIndex}
+        onPress={dismissKeyboardOrSheet}
+      />
       <BottomSheet
         ref={sheetRef}
         // Otherwise VoiceOver treats the whole sheet as one element, with an English label.
