@@ -29,6 +29,20 @@ function endActiveEpisode(phone, profileId, hourCount) {
 }
 
 describe('an added dose', () => {
+  it.each([
+    ['none', [2], [8]],
+    ['violation', [9], [8.25]],
+    ['urgent', [0, 4, 8], [1, 5, 9]],
+  ])(
+    'has severity %s with doses here at %j and there at %j',
+    (severity, hours, otherHours) => {
+      const { phone, otherPhone, profileId } = createSyncedPhones();
+      hours.forEach(hour => phone.logDoseAt(profileId, hour));
+      otherHours.forEach(hour => otherPhone.logDoseAt(profileId, hour));
+      expect(sendFile(otherPhone, phone).people).toMatchObject([{ severity }]);
+    },
+  );
+
   it('is listed if it was given in the last 24 h, and otherwise only counted', () => {
     const { phone, otherPhone, profileId } = createSyncedPhones();
     otherPhone.logDoseAt(profileId, -14);

@@ -10,7 +10,6 @@ import {
   type ProfilePair,
   type RootState,
   selectCollections,
-  selectNowMs,
 } from '../store';
 import { type ImportSummary, summarizeImport } from './importSummary';
 import { findChangedFields } from './personChanges';
@@ -75,6 +74,6 @@ export function planImport(
   const after = indexCollections(
     flattenRecords(merged.records, merged.products),
   );
-  const summary = summarizeImport(before, after, selectNowMs(state));
+  const summary = summarizeImport(before, after, state.device);
   return { status: 'ready', merged, summary };
 }

@@ -1,5 +1,12 @@
+import { DAY_MS, getLocalDate, toTimestamp } from '../../shared/datetime';
 import type { Episode } from '../../shared/schemas';
-import { type CollectionsIndex, indexById } from '../store';
+import { findWorstSeverity } from '../dosing';
+import {
+  type CollectionsIndex,
+  type DeviceState,
+  getOwnerId,
+  indexById,
+} from '../store';
 import {
   type CountName,
   createPersonChanges,
@@ -58,11 +65,35 @@ function recordEpisodeChanges(
   }
 }
 
+/** A stored flag can land on this phone's own dose, which the preview does not list, so the changed doses are judged here. */
+function recordSeverities(
+  people: PersonChanges[],
+  after: CollectionsIndex,
+  { nowMs, locale }: DeviceState,
+): void {
+  const contextStart = toTimestamp(nowMs - 2 * DAY_MS);
+  const contextDoses = after.doses.filter(dose => dose.givenAt > contextStart);
+  for (const changes of people) {
+    const { profile, recentDoses } = changes;
+    const doses = contextDoses.filter(
+      dose => getOwnerId(after, dose) === profile.id,
+    );
+    changes.severity = findWorstSeverity({
+      profile,
+      localDate: getLocalDate(nowMs, locale.timeZone),
+      doses,
+      judgedDoses: doses.filter(({ id }) =>
+        recentDoses.some(({ dose }) => dose.id === id),
+      ),
+    });
+  }
+}
+
 /** Compares the two states, so the summary cannot disagree with the merge. */
 export function summarizeImport(
   before: CollectionsIndex,
   after: CollectionsIndex,
-  nowMs: number,
+  device: DeviceState,
 ): ImportSummary {
   const changesById = new Map(
     after.profiles.map(profile => [
@@ -71,7 +102,7 @@ export function summarizeImport(
     ]),
   );
   recordEpisodeChanges(changesById, before, after);
-  recordEntryChanges(changesById, before, after, nowMs);
+  recordEntryChanges(changesById, before, after, device.nowMs);
 
   const people = [...changesById.values()].filter(
     ({ previous, changedFields, counts }) =>
@@ -83,6 +114,7 @@ export function summarizeImport(
         Date.parse(right.dose.givenAt) - Date.parse(left.dose.givenAt),
     );
   }
+  recordSeverities(people, after, device);
   const productsBefore = indexById(before.products);
   const productCount = after.products.filter(
     product => productsBefore.get(product.id) !== product,

@@ -1,4 +1,5 @@
 import type { DoseEntry, Profile } from '../../shared/schemas';
+import type { ViolationSeverity } from '../dosing';
 
 const PROFILE_FIELDS = [
   'name',
@@ -35,6 +36,8 @@ export type PersonChanges = {
   counts: Partial<Record<CountName, number>>;
   /** The changes to doses that are or were in the last 24 h, newest first. */
   recentDoses: RecentDoseChange[];
+  /** The worst violation among `recentDoses`, with both phones' doses counted. */
+  severity: ViolationSeverity;
 };
 
 export function findChangedFields(
@@ -53,7 +56,14 @@ export function createPersonChanges(
   profile: Profile,
 ): PersonChanges {
   const changedFields = previous ? findChangedFields(previous, profile) : [];
-  return { profile, previous, changedFields, counts: {}, recentDoses: [] };
+  return {
+    profile,
+    previous,
+    changedFields,
+    counts: {},
+    recentDoses: [],
+    severity: 'none',
+  };
 }
 
 export function incrementCount(

@@ -7,6 +7,7 @@ export type {
 export * from './limits';
 export * from './pickedTime';
 export * from './quantity';
+export * from './recentViolations';
 export * from './rules';
 export * from './status';
 export * from './storedFlags';

@@ -13,6 +13,7 @@ import {
   readStoredCollection,
   renderApp,
   resumeAt,
+  typeText,
 } from '../../testing/renderApp';
 
 async function openDashboard({ profile = {}, ...records } = {}, options = {}) {
@@ -126,6 +127,18 @@ describe('the header', () => {
 });
 
 describe('the notices', () => {
+  test('a corrected weight that reveals an overdose says to call now', async () => {
+    await openDashboard({
+      profile: { weightKg: 35 },
+      doses: [createDose({ mg: 516 })],
+    });
+    expect(screen.queryByText('Mia may have had too much')).toBeNull();
+    await press('Edit Mia');
+    await typeText('Weight', '15.9');
+    await press('Save');
+    expectText('Mia may have had too much');
+  });
+
   test('40.5 °C says to seek medical advice', async () => {
     await openDashboard({
       temperatures: [createTemperature({ celsius: 40.5 })],

@@ -17,6 +17,7 @@ import { useScreenProfile } from '../../widgets/common/useScreenProfile';
 import { EpisodeAdvice } from '../../widgets/dashboard/EpisodeAdvice';
 import { EpisodeHeader } from '../../widgets/dashboard/EpisodeHeader';
 import { InactiveEpisodeNotice } from '../../widgets/dashboard/InactiveEpisodeNotice';
+import { OverdoseNotice } from '../../widgets/dashboard/OverdoseNotice';
 import { PersonSwitcher } from '../../widgets/dashboard/PersonSwitcher';
 import { ProfileNotices } from '../../widgets/dashboard/ProfileNotices';
 import { useEndEpisode } from '../../widgets/dashboard/useEndEpisode';
@@ -65,6 +66,7 @@ export function DashboardScreen({
   return (
     <Screen hasGradient header={header}>
       <ScreenScroll key={profileId} hero={<EpisodeHeader episode={episode} />}>
+        <OverdoseNotice profile={profile} />
         {episode && <EpisodeAdvice profile={profile} episode={episode} />}
         <StorageNotice />
         <ProfileNotices profile={profile} onEditProfile={editProfile} />

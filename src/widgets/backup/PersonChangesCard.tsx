@@ -13,6 +13,7 @@ import {
 } from '../../features/store';
 import { formatAgeAndWeight } from '../../shared/format';
 import { Notice, PersonBadge, Text } from '../../shared/ui';
+import { ViolationNotice } from '../common/ViolationNotice';
 import { BadgeRow } from './BadgeRow';
 import { DoseChangeRow } from './DoseChangeRow';
 import { OutlinedCard } from './OutlinedCard';
@@ -24,7 +25,7 @@ export function PersonChangesCard({ changes }: Props): ReactElement {
   const locale = useDeviceLocale();
   const localDate = useLocalDate();
   const { weightUnit } = useSettings();
-  const { profile, previous, counts, recentDoses } = changes;
+  const { profile, previous, counts, recentDoses, severity } = changes;
   const ageAndWeight = formatAgeAndWeight(profile, localDate, weightUnit);
   const countsText = describeCounts(counts);
   const profileChanges = describeProfileChanges(changes, locale, weightUnit);
@@ -41,6 +42,9 @@ export function PersonChangesCard({ changes }: Props): ReactElement {
             : `${t('preview.newPerson')} · ${ageAndWeight}`,
         ]}
       />
+      {severity !== 'none' && (
+        <ViolationNotice name={profile.name} severity={severity} />
+      )}
       {countsText !== '' && <Text weight="medium">{countsText}</Text>}
       {profileChanges.length > 0 && (
         <Notice

@@ -1,0 +1,32 @@
+import { createDose, createProfile } from '../../testing/fixtures';
+import { findWorstSeverity } from './recentViolations';
+
+const createDoseAt = (time, mg = 240) =>
+  createDose({ givenAt: `2027-01-12T${time}:00.000Z`, mg });
+
+const judge = (judgedDoses, otherDoses = []) =>
+  findWorstSeverity({
+    profile: createProfile(),
+    localDate: '2027-01-12',
+    judgedDoses,
+    doses: [...otherDoses, ...judgedDoses],
+  });
+
+test('doses within the limits have no violation', () => {
+  expect(judge([createDoseAt('06:00'), createDoseAt('10:00')])).toBe('none');
+});
+
+test('a dose is judged against a later dose', () => {
+  expect(
+    judge(
+      [createDoseAt('06:00'), createDoseAt('10:15')],
+      [createDoseAt('11:00')],
+    ),
+  ).toBe('violation');
+});
+
+test('one dose of twice the present limit is urgent', () => {
+  expect(judge([createDoseAt('06:00'), createDoseAt('10:00', 480)])).toBe(
+    'urgent',
+  );
+});

@@ -1,0 +1,40 @@
+import { assessDose } from './assessment';
+import type { DoseRecord, DosingProfile } from './types';
+
+/** `urgent` is an overdose that needs a doctor or poison line now. */
+export type ViolationSeverity = 'none' | 'violation' | 'urgent';
+
+type Input = {
+  profile: DosingProfile;
+  localDate: string;
+  /** The doses to judge. Each is also an item of `doses`. */
+  judgedDoses: readonly DoseRecord[];
+  doses: readonly DoseRecord[];
+};
+
+/**
+ * Judges given doses against the doses on both sides, by the person's present limits.
+ * Unlike a stored flag, this finds an overdose that an import or a corrected weight reveals.
+ */
+export function findWorstSeverity({
+  profile,
+  localDate,
+  judgedDoses,
+  doses,
+}: Input): ViolationSeverity {
+  const assessments = judgedDoses.map(candidateDose =>
+    assessDose({
+      profile,
+      localDate,
+      candidateDose,
+      drug: candidateDose.drug,
+      doses: doses.filter(dose => dose !== candidateDose),
+    }),
+  );
+  if (assessments.some(({ isUrgent }) => isUrgent)) {
+    return 'urgent';
+  }
+  return assessments.some(({ reasons }) => reasons.length > 0)
+    ? 'violation'
+    : 'none';
+}

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ViolationSeverity } from '../../features/dosing';
+import { Notice } from '../../shared/ui';
+
+type Props = { name: string; severity: Exclude<ViolationSeverity, 'none'> };
+
+/** What to do about doses that have already been given. */
+export function ViolationNotice({ name, severity }: Props): ReactElement {
+  const { t } = useTranslation('dose', { keyPrefix: 'given' });
+  return (
+    <Notice
+      isAnnounced
+      tone="danger"
+      icon={severity === 'urgent' ? 'phone' : 'triangle-alert'}
+      title={t(`${severity}.title`, { name })}
+      message={t(`${severity}.message`, { name })}
+    />
+  );
+}

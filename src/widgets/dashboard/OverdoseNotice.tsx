@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+
+import { findWorstSeverity } from '../../features/dosing';
+import {
+  selectRecentDoses,
+  useAppSelector,
+  useLocalDate,
+} from '../../features/store';
+import type { Profile } from '../../shared/schemas';
+import { ViolationNotice } from '../common/ViolationNotice';
+
+type Props = { profile: Profile };
+
+/** Shown while the doses of the last 24 h are an overdose at the person's present weight. */
+export function OverdoseNotice({ profile }: Props): ReactElement | null {
+  const localDate = useLocalDate();
+  const doses = useAppSelector(state => selectRecentDoses(state, profile.id));
+  const severity = findWorstSeverity({
+    profile,
+    localDate,
+    doses,
+    judgedDoses: doses,
+  });
+  return severity === 'urgent' ? (
+    <ViolationNotice name={profile.name} severity={severity} />
+  ) : null;
+}
