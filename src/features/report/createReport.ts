@@ -121,13 +121,13 @@ export function createReport({
       count + totals.paracetamol.doseCount + totals.ibuprofen.doseCount,
     0,
   );
-  const precedingDoses = collectEntries([profileDoses], getGivenAtMs, {
+  // A doctor needs the last dose even if another episode holds it.
+  const countingDoses = collectEntries([profileDoses], getGivenAtMs, {
     fromMs: range.fromMs - DOSE_WINDOW_MS,
-    toMs: range.fromMs,
+    toMs: range.toMs,
   });
   const findLastDose = (drug: Drug): DoseEntry | null =>
-    [...precedingDoses, ...doses].filter(dose => dose.drug === drug).at(-1) ??
-    null;
+    countingDoses.filter(dose => dose.drug === drug).at(-1) ?? null;
 
   return {
     ...request,

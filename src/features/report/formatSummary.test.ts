@@ -94,3 +94,14 @@ it('names the excluded drugs', () => {
   const summary = createSummary({ profile: { excludedDrugs: ['ibuprofen'] } });
   expect(summary.exclusions).toBe('Must not take ibuprofen');
 });
+
+it('shows a last dose that another episode holds', () => {
+  const summary = createSummary({
+    episodes: [createEpisode({ id: 'episode-2' }), COMPLETED_EPISODE],
+    temperatures: [createTemperature({ episodeId: 'episode-2' })],
+  });
+  expect(summary.keyFigures[2]).toMatchObject({
+    value: '240 mg',
+    details: ['Tue 12 Jan, 10:00', 'Logged in another episode'],
+  });
+});

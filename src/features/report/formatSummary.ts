@@ -15,7 +15,7 @@ import { i18n } from '../../shared/i18n';
 import { type Drug, DRUGS } from '../../shared/schemas';
 import { formatTemperature } from '../temperature';
 import { formatInstant } from './formatRows';
-import { getDateRange } from './period';
+import { getDateRange, getTimeRange } from './period';
 import type { Report } from './types';
 
 export type KeyFigure = { label: string; value: string; details: string[] };
@@ -124,13 +124,16 @@ function formatLastDose(
   if (!dose) {
     return { label, value: i18n.t('report:none'), details: [] };
   }
+  const { fromMs } = getTimeRange(report.period, locale.timeZone);
+  const source =
+    Date.parse(dose.givenAt) < fromMs ? 'beforePeriod' : 'otherEpisode';
   return {
     label,
     value: formatMg(dose.mg),
     details: [
       formatTime(Date.parse(dose.givenAt)),
       count === 0
-        ? i18n.t('report:lastDose.beforePeriod')
+        ? i18n.t(`report:lastDose.${source}`)
         : i18n.t('report:lastDose.periodCount', { count }),
     ],
   };

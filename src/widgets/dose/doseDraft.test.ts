@@ -22,6 +22,19 @@ function changeFromWeakSyrup(draft, product, options = {}) {
 }
 
 describe('changeProduct', () => {
+  test.each([
+    ['10', 10],
+    ['200', null],
+  ])(
+    'after typing %s without a strength, the replaced quantity is %s',
+    (amountText, expected) => {
+      expect(
+        changeFromWeakSyrup({ product: null, amountText }, WEAK_SYRUP)
+          .replacedQuantity,
+      ).toBe(expected);
+    },
+  );
+
   test('recalculates a suggested amount', () => {
     expect(
       changeFromWeakSyrup({ isAmountSuggested: true }, STRONG_SYRUP),

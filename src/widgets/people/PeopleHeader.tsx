@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { findStatusProfiles } from '../../features/backup';
 import { selectUnwellCount } from '../../features/people';
 import { selectProfiles, useAppSelector } from '../../features/store';
 import { GradientHeader, IconButton, PageTitle } from '../../shared/ui';
@@ -11,6 +12,9 @@ export function PeopleHeader(): ReactElement {
   const shareStatus = useShareStatus();
   const hasProfiles = useAppSelector(state => selectProfiles(state).length > 0);
   const unwellCount = useAppSelector(selectUnwellCount);
+  const hasStatus = useAppSelector(
+    state => findStatusProfiles(state).length > 0,
+  );
   return (
     <GradientHeader>
       <PageTitle
@@ -20,7 +24,7 @@ export function PeopleHeader(): ReactElement {
           hasProfiles ? t('unwellCount', { count: unwellCount }) : undefined
         }
         trailing={
-          unwellCount > 0 && (
+          hasStatus && (
             <IconButton
               icon="share"
               color="onGradient"
