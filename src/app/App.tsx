@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -6,6 +7,7 @@ import { Provider as StoreProvider } from 'react-redux';
 
 import { createPersistence, PersistenceContext } from '../features/persistence';
 import { createAppStore } from '../features/store';
+import { i18n } from '../shared/i18n';
 import { type Services, ServicesContext } from '../shared/services';
 import { AppContent } from './AppContent';
 import { AppThemeProvider } from './AppThemeProvider';
@@ -28,22 +30,25 @@ export function App({ services, fontScale = 1 }: Props): ReactElement {
 
   return (
     <GestureHandlerRootView style={styles.root}>
-      <KeyboardProvider>
-        <ServicesContext value={services}>
-          <StoreProvider store={store}>
-            <PersistenceContext value={persistence}>
-              <Lifecycle />
-              <RemindersProvider>
-                <AppThemeProvider fontScale={fontScale}>
-                  <ErrorBoundary>
-                    <AppContent />
-                  </ErrorBoundary>
-                </AppThemeProvider>
-              </RemindersProvider>
-            </PersistenceContext>
-          </StoreProvider>
-        </ServicesContext>
-      </KeyboardProvider>
+      {/* Metro loads a module on first use, so without this reference i18next would not be initialized. */}
+      <I18nextProvider i18n={i18n}>
+        <KeyboardProvider>
+          <ServicesContext value={services}>
+            <StoreProvider store={store}>
+              <PersistenceContext value={persistence}>
+                <Lifecycle />
+                <RemindersProvider>
+                  <AppThemeProvider fontScale={fontScale}>
+                    <ErrorBoundary>
+                      <AppContent />
+                    </ErrorBoundary>
+                  </AppThemeProvider>
+                </RemindersProvider>
+              </PersistenceContext>
+            </StoreProvider>
+          </ServicesContext>
+        </KeyboardProvider>
+      </I18nextProvider>
     </GestureHandlerRootView>
   );
 }

@@ -12,6 +12,7 @@ import {
   type ScenarioName,
 } from '../../dev/scenarios';
 import { App } from '../app/App';
+import { TAB_ROLE } from '../app/navigation/TabBar';
 import type { DeviceLocale, LocalDateTime } from '../shared/datetime';
 import type { Collections, Settings } from '../shared/schemas';
 import { SHEET_TRANSITION_MS } from '../shared/ui';
@@ -113,7 +114,9 @@ export async function resumeAt(time: string) {
 /** Presses a control, and waits for any sheet transition and storage write that follows. */
 export async function press(name: Name, role = 'button') {
   await act(async () => {
-    fireEvent.press(screen.getByRole(role, { name }));
+    fireEvent.press(
+      screen.getByRole(role === 'tab' ? TAB_ROLE : role, { name }),
+    );
   });
   await advanceTime(SHEET_TRANSITION_MS);
 }

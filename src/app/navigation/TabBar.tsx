@@ -4,7 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { type ReactElement, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type LayoutChangeEvent, View } from 'react-native';
+import { type LayoutChangeEvent, Platform, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -22,6 +22,9 @@ const TABS = {
   HistoryTab: { icon: 'history', titleKey: 'tabs.history' },
   SettingsTab: { icon: 'settings', titleKey: 'tabs.settings' },
 } as const;
+
+/** VoiceOver has no trait for a tab. */
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const PRESS_SPRING = { duration: durations.normal, dampingRatio: 0.55 };
 
@@ -41,7 +44,7 @@ function Tab({ title, icon, isSelected, onPress }: TabProps): ReactElement {
   const color = isSelected ? 'accent' : 'textSecondary';
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       label={title}
       aria-selected={isSelected}
       onPress={onPress}

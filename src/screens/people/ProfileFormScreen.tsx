@@ -3,6 +3,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useRef, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import {
   createProfileFormSchema,
@@ -102,7 +103,7 @@ export function ProfileFormScreen({
         footer={
           <Button
             title={t('common:save')}
-            onPress={form.handleSubmit(handleSave)}
+            onPress={form.handleSubmit(handleSave, Keyboard.dismiss)}
           />
         }
       >

@@ -71,8 +71,12 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     overflow: 'hidden',
   },
-  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  content: {
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
   progress: { position: 'absolute', top: 0, bottom: 0, left: 0 },
-  title: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
+  title: { flexShrink: 1, maxWidth: '100%' },
   value: { flexShrink: 0 },
 });

@@ -57,6 +57,8 @@ export function SheetLayout({
     <View
       role="dialog"
       aria-modal
+      // A flattened view would lose its escape handler.
+      collapsable={false}
       aria-label={headerProps.title}
       onAccessibilityEscape={controls?.requestDismissal}
       style={styles.dialog}
