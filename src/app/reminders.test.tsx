@@ -11,6 +11,7 @@ import {
   restartApp,
   resumeAt,
 } from '../testing/renderApp';
+import { TAB_ROLE } from './navigation/TabBar';
 
 const MIA_ID = 'profile-1';
 const BELL = 'Remind me when paracetamol is allowed';
@@ -245,6 +246,6 @@ describe('a press on a reminder', () => {
     const device = await renderWithReminder();
     await press('Settings', 'tab');
     await pressReminder(device, 'deleted-profile');
-    expect(screen.getByRole('tab', { name: 'Settings' })).toBeSelected();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Settings' })).toBeSelected();
   });
 });
