@@ -27,7 +27,7 @@ test(
       });
     }
 
-    if (process.env.MODEL_STEP_COUNT) {
+    if (process.env.MODEL_SEED || process.env.MODEL_STEP_COUNT) {
       const rows = Object.entries(eventCounts).map(
         ([name, count]) => `${name}: ${count}\n`,
       );
