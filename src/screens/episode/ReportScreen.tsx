@@ -9,6 +9,7 @@ import {
   EmptyState,
   Screen,
   ScreenScroll,
+  ToastSpacer,
 } from '../../shared/ui';
 import {
   ReportControls,
@@ -65,6 +66,7 @@ export function ReportScreen({
         <NoPeople />
       )}
       {report && <ReportFooter report={report} />}
+      <ToastSpacer />
     </Screen>
   );
 }

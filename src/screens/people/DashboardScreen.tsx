@@ -5,9 +5,11 @@ import { StyleSheet } from 'react-native';
 import { selectActiveEpisode, useAppSelector } from '../../features/store';
 import type { PeopleScreenProps } from '../../shared/navigation';
 import { DRUGS } from '../../shared/schemas';
+import { useTheme } from '../../shared/theme';
 import {
   BackHeader,
   Button,
+  Fill,
   IconButton,
   Row,
   Screen,
@@ -31,6 +33,7 @@ export function DashboardScreen({
 }: PeopleScreenProps<'Dashboard'>): ReactElement | null {
   const { profileId } = route.params;
   const { t } = useTranslation('dashboard');
+  const { isLargeText } = useTheme();
   const profile = useScreenProfile(profileId);
   const episode = useAppSelector(state =>
     selectActiveEpisode(state, profileId),
@@ -43,15 +46,20 @@ export function DashboardScreen({
 
   const editProfile = (): void =>
     navigation.navigate('ProfileForm', { profileId });
+  const personSwitcher = (
+    <PersonSwitcher
+      profile={profile}
+      onSwitch={id => navigation.setParams({ profileId: id })}
+    />
+  );
+  // At large text the name scrolls, because a long one would cover the screen from the fixed header.
+  const hero = (
+    <EpisodeHeader episode={episode} title={isLargeText && personSwitcher} />
+  );
   const header = (
     <BackHeader
       isOnGradient
-      title={
-        <PersonSwitcher
-          profile={profile}
-          onSwitch={id => navigation.setParams({ profileId: id })}
-        />
-      }
+      title={<Fill>{!isLargeText && personSwitcher}</Fill>}
       trailing={
         <IconButton
           icon="square-pen"
@@ -65,7 +73,7 @@ export function DashboardScreen({
 
   return (
     <Screen hasGradient header={header}>
-      <ScreenScroll key={profileId} hero={<EpisodeHeader episode={episode} />}>
+      <ScreenScroll key={profileId} hero={hero}>
         <OverdoseNotice profile={profile} />
         {episode && <EpisodeAdvice profile={profile} episode={episode} />}
         <StorageNotice />
@@ -108,4 +116,4 @@ export function DashboardScreen({
   );
 }
 
-const styles = StyleSheet.create({ action: { flexGrow: 1, maxWidth: '100%' } });
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

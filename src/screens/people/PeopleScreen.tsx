@@ -23,6 +23,7 @@ import {
   SEARCH_MIN_ITEM_COUNT,
   SearchField,
   SegmentedControl,
+  ToastSpacer,
 } from '../../shared/ui';
 import { PeopleHeader } from '../../widgets/people/PeopleHeader';
 import { PersonCard } from '../../widgets/people/PersonCard';
@@ -91,8 +92,19 @@ export function PeopleScreen({
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
+        ListFooterComponent={ToastSpacer}
         ListEmptyComponent={
-          <EmptyState icon="search" title={t('common:noMatches', { query })} />
+          <EmptyState
+            icon="search"
+            title={t('common:noMatches', { query })}
+            action={
+              <Button
+                variant="tinted"
+                title={t('clearSearch')}
+                onPress={() => setQuery('')}
+              />
+            }
+          />
         }
         ListHeaderComponent={
           <>

@@ -1,3 +1,4 @@
+export * from './bindUnits';
 export * from './medication';
 export * from './person';
 export * from './text';

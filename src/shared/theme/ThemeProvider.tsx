@@ -5,6 +5,9 @@ import { createRequiredContext } from '../react/createRequiredContext';
 import { type Colors, darkColors, lightColors } from './colors';
 
 const LARGE_TEXT_SCALE = 1.3;
+/** Window widths divided by the font scale. */
+const NARROW_WIDTH = 360;
+const STACKING_WIDTH = 300;
 
 export type Theme = {
   colorScheme: 'light' | 'dark';
@@ -15,6 +18,9 @@ export type Theme = {
   fontScale: number;
   /** True when rows must stack. */
   isLargeText: boolean;
+  /** True when the window is narrow for the text size, so that padding and decoration give way to text. */
+  isNarrow: boolean;
+  windowWidth: number;
 };
 
 type Props = {
@@ -31,16 +37,22 @@ export function ThemeProvider({
   entryFontScale,
   children,
 }: Props): ReactElement {
-  const fontScale = useWindowDimensions().fontScale * entryFontScale;
+  const { width: windowWidth, fontScale: systemFontScale } =
+    useWindowDimensions();
+  const fontScale = systemFontScale * entryFontScale;
   const theme = useMemo(
     () => ({
       colorScheme,
       colors: colorScheme === 'dark' ? darkColors : lightColors,
       entryFontScale,
       fontScale,
-      isLargeText: fontScale > LARGE_TEXT_SCALE,
+      isLargeText:
+        fontScale > LARGE_TEXT_SCALE ||
+        windowWidth / fontScale < STACKING_WIDTH,
+      isNarrow: windowWidth / fontScale < NARROW_WIDTH,
+      windowWidth,
     }),
-    [colorScheme, entryFontScale, fontScale],
+    [colorScheme, entryFontScale, fontScale, windowWidth],
   );
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

@@ -1,5 +1,6 @@
 export * from './colors';
 export * from './createStyles';
+export * from './fitText';
 export * from './metrics';
 export * from './ThemeProvider';
 export * from './typography';

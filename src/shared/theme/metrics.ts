@@ -14,3 +14,4 @@ export const TOUCH_TARGET = 48;
 export const radii = { card: 28, control: 24, round: 999 } as const;
 
 export const durations = { fast: 150, normal: 250 } as const;
+export const TOAST_DURATION_MS = 5000;

@@ -1,8 +1,11 @@
 import type { ReactElement, Ref } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
+import { bindUnits } from '../format';
+
 import {
   type FontWeightName,
+  getFittingScale,
   type TextVariant,
   textVariants,
   useTheme,
@@ -30,22 +33,30 @@ export function Text({
   isCentered = false,
   isTabular = false,
   style,
+  children,
   ...textProps
 }: Props): ReactElement {
   const theme = useTheme();
+
+  const maxScale =
+    theme.isLargeText && typeof children === 'string'
+      ? getFittingScale(children, variant, theme.windowWidth)
+      : textVariants[variant].maxScale;
   return (
     <NativeText
-      maxFontSizeMultiplier={textVariants[variant].maxScale}
+      maxFontSizeMultiplier={maxScale}
       {...textProps}
       style={[
         styles.base,
-        getFontStyle(theme, variant, weight),
+        getFontStyle(theme, variant, weight, maxScale),
         { color: getForegroundColor(theme, color) },
         isCentered && styles.centered,
         isTabular && styles.tabular,
         style,
       ]}
-    />
+    >
+      {typeof children === 'string' ? bindUnits(children) : children}
+    </NativeText>
   );
 }
 

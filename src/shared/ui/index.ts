@@ -44,3 +44,4 @@ export * from './toast/ToastProvider';
 export type { IconName } from './icons';
 export { useSheets } from './sheet/contexts';
 export { SHEET_TRANSITION_MS } from './sheet/Sheet';
+export * from './toast/ToastSpacer';

@@ -31,8 +31,9 @@ export function getFontStyle(
   theme: Theme,
   variant: TextVariant,
   weight: FontWeightName = textVariants[variant].weight,
+  maxScale: number = textVariants[variant].maxScale,
 ): TextStyle {
-  const { size, lineHeight, maxScale } = textVariants[variant];
+  const { size, lineHeight } = textVariants[variant];
   const scale = Math.min(theme.entryFontScale, maxScale);
   return {
     fontFamily: FONT_FAMILY,

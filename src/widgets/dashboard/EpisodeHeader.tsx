@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -125,13 +125,18 @@ function ActiveEpisode({ episode }: { episode: Episode }): ReactElement {
   );
 }
 
-type Props = { episode: Episode | undefined };
+type Props = {
+  episode: Episode | undefined;
+  /** Shown above the card. */
+  title?: ReactNode;
+};
 
-export function EpisodeHeader({ episode }: Props): ReactElement {
+export function EpisodeHeader({ episode, title }: Props): ReactElement {
   const { t } = useTranslation('dashboard');
   const styles = useStyles();
   return (
     <GradientHeader>
+      {title && <View style={styles.title}>{title}</View>}
       <View accessible style={styles.card}>
         {episode ? (
           <ActiveEpisode episode={episode} />
@@ -153,6 +158,7 @@ export function EpisodeHeader({ episode }: Props): ReactElement {
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  title: { paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
   card: {
     marginHorizontal: SCREEN_GUTTER,
     paddingHorizontal: spacing.lg,

@@ -45,6 +45,6 @@ export function PersonSwitcher({ profile, onSwitch }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  switcher: { flex: 1, justifyContent: 'center' },
+  switcher: { justifyContent: 'center' },
   name: { maxWidth: '100%' },
 });

@@ -354,7 +354,7 @@ describe('the blocking warning', () => {
     );
     await openWarning(doses, '20');
     expectText(/5 doses and 1440 mg.*Mia is 4 doses and 960 mg/);
-    expectText(/This is 480 mg.*one dose is 240 mg/);
+    expectText(/This dose is 480 mg.*one dose is 240 mg/);
     expectText(/240 mg at 11:00/);
     expectText(/^Call a doctor or poison line now, even if Mia seems well/);
   });

@@ -87,7 +87,7 @@ export function DoseWarningSheet({
     >
       {urgentMessage && (
         <Notice
-          tone="danger"
+          isUrgent
           icon="phone"
           title={t('warning.urgentTitle')}
           message={urgentMessage}

@@ -104,5 +104,5 @@ export function TimeField({
 }
 
 const styles = StyleSheet.create({
-  chip: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  chip: { flexGrow: 1, paddingHorizontal: spacing.xs },
 });

@@ -28,7 +28,8 @@ export function AdviceNotice({ message, severity }: Props): ReactElement {
   return (
     <Notice
       isAnnounced
-      tone={severity === 'urgent' ? 'danger' : 'warning'}
+      tone="warning"
+      isUrgent={severity === 'urgent'}
       message={message}
       actions={
         <Button

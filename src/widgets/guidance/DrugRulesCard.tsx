@@ -71,12 +71,7 @@ export function DrugRulesCard({ drug }: Props): ReactElement {
       <Row gap={spacing.md}>
         {!isLargeText && <DrugBadge drug={drug} />}
         <Fill>
-          {/* At large text, "(acetaminophen)" as a title is wider than a 320-point screen. */}
-          <Text
-            role="heading"
-            variant={isLargeText ? 'text' : 'title'}
-            weight="semibold"
-          >
+          <Text role="heading" variant="title">
             {formatDrugName(drug, region)}
           </Text>
           <Text color="textSecondary">{example}</Text>

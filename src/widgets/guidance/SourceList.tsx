@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import { SOURCES } from '../../features/guidance';
-import { Icon, ListCard, ListRow, useToasts } from '../../shared/ui';
+import { ListCard, ListRow, useToasts } from '../../shared/ui';
 
 export function SourceList(): ReactElement {
   const { t } = useTranslation('guidance');
@@ -22,9 +22,7 @@ export function SourceList(): ReactElement {
           key={id}
           title={t(`sources.${id}.title`)}
           description={t(`sources.${id}.description`)}
-          trailing={
-            <Icon name="external-link" size={18} color="textSecondary" />
-          }
+          trailingIcon="external-link"
           onPress={() => openSource(url)}
         />
       ))}

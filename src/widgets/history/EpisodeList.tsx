@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDeviceLocale } from '../../features/store';
 import type { Episode } from '../../shared/schemas';
 import { SCREEN_GUTTER, spacing } from '../../shared/theme';
-import { SectionLabel } from '../../shared/ui';
+import { SectionLabel, ToastSpacer } from '../../shared/ui';
 import { EpisodeCard } from './EpisodeCard';
 import { getStartDate } from './episodePeriod';
 
@@ -48,6 +48,7 @@ export function EpisodeList({
       keyExtractor={episode => episode.id}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
+      ListFooterComponent={ToastSpacer}
       ListHeaderComponent={header}
     />
   );

@@ -58,6 +58,7 @@ export function PersonFilter({ value, onChange }: Props): ReactElement | null {
 
   return (
     <SelectField
+      isOnCanvas
       isLabelHidden
       label={label}
       icon={value === EVERYONE ? 'users' : 'user'}

@@ -8,10 +8,14 @@ import {
   useAppSelector,
   useDeviceLocale,
 } from '../../features/store';
-import { formatTimeWithDay } from '../../shared/datetime';
+import { DAY_MS, formatTimeWithDay } from '../../shared/datetime';
 import type { Drug } from '../../shared/schemas';
 import { createStyles, radii, useTheme } from '../../shared/theme';
 import { Fill, Row, Text } from '../../shared/ui';
+import { useDayFormatter } from '../common/useDayFormatter';
+
+/** An older dose shows its date alone. */
+const MAX_AGE_WITH_TIME_MS = 2 * DAY_MS;
 
 type Props = Pick<MedicationState, 'status' | 'availability'> & { drug: Drug };
 
@@ -25,15 +29,20 @@ export function DoseCounter({
   const styles = useStyles();
   const { colors } = useTheme();
   const locale = useDeviceLocale();
+  const formatDayOf = useDayFormatter();
   const { windowDoseCount: used, lastDoseAtMs } = status;
   const max = status.limits.dailyMaxCount;
-  const lastDose = useAppSelector(state =>
-    lastDoseAtMs === null
-      ? t('tile.noDose')
-      : t('tile.lastDose', {
-          time: formatTimeWithDay(lastDoseAtMs, selectNowMs(state), locale),
-        }),
-  );
+  const lastDose = useAppSelector(state => {
+    if (lastDoseAtMs === null) {
+      return t('tile.noDose');
+    }
+    const nowMs = selectNowMs(state);
+    const time =
+      nowMs - lastDoseAtMs > MAX_AGE_WITH_TIME_MS
+        ? formatDayOf(lastDoseAtMs)
+        : formatTimeWithDay(lastDoseAtMs, nowMs, locale);
+    return t('tile.lastDose', { time });
+  });
   const isAtLimit = availability === 'atLimit';
   const usedMark = {
     backgroundColor: colors.tones[isAtLimit ? 'high' : drug].text,

@@ -38,7 +38,7 @@ export function DrugPill({ profile, drug }: Props): ReactElement | null {
       <Text variant="caption" color={tone}>
         {formatDrugName(drug, region)}
       </Text>
-      <Row wraps gap={spacing.sm} rowGap={0} style={styles.status}>
+      <Row wraps gap={spacing.xs} rowGap={0} style={styles.status}>
         <Text weight="semibold" color={tone}>
           {t(`availability.${isAtLimit ? 'waiting' : availability}`, {
             duration: wait?.duration,
@@ -46,7 +46,7 @@ export function DrugPill({ profile, drug }: Props): ReactElement | null {
         </Text>
         {wait && (
           <Text variant="caption" color={tone}>
-            {wait.time}
+            {t('availability.time', { time: wait.time })}
           </Text>
         )}
       </Row>
@@ -62,7 +62,7 @@ export function DrugPill({ profile, drug }: Props): ReactElement | null {
 const useStyles = createStyles(({ isLargeText }) => ({
   pill: {
     ...(!isLargeText && { flex: 1 }),
-    justifyContent: 'center',
+
     paddingHorizontal: spacing.md,
     paddingVertical: 10,
     borderRadius: radii.control,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import {
   selectPreselectedProduct,
@@ -26,9 +26,6 @@ import { ReminderBell } from '../reminders/ReminderBell';
 import { describeDoseAmount } from './describeDoseAmount';
 import { DoseCounter } from './DoseCounter';
 import { type MedicationState, useMedicationState } from './useMedicationState';
-
-/** Below this width, in points at normal text size, the badge would make the drug's name wrap. */
-const BADGE_MIN_WIDTH = 360;
 
 function AvailabilityPill({
   status,
@@ -75,9 +72,7 @@ type Props = { profile: Profile; drug: Drug };
 export function MedicationTile({ profile, drug }: Props): ReactElement | null {
   const { t } = useTranslation('dashboard');
   const styles = useStyles();
-  const { isLargeText, fontScale } = useTheme();
-  const hasRoomForBadge =
-    useWindowDimensions().width / fontScale >= BADGE_MIN_WIDTH;
+  const { isLargeText, isNarrow } = useTheme();
   const { region } = useDeviceLocale();
   const { weightUnit } = useSettings();
   const { openDoseSheet } = useEntrySheets();
@@ -113,7 +108,7 @@ export function MedicationTile({ profile, drug }: Props): ReactElement | null {
           stacking="start"
           wraps={!isLargeText}
         >
-          {hasRoomForBadge && <DrugBadge drug={drug} />}
+          {!isNarrow && <DrugBadge drug={drug} />}
           <View style={styles.names}>
             <Text variant="title">{drugName}</Text>
             <Text variant="caption" color="textSecondary">

@@ -26,16 +26,17 @@ import { useDayFormatter } from '../common/useDayFormatter';
 import { InactiveEpisodeNotice } from '../dashboard/InactiveEpisodeNotice';
 import { DrugPill } from '../medication/DrugPill';
 import { TemperatureShortcut } from './TemperatureShortcut';
+import { bindUnits } from '../../shared/format';
 
 function LastReadingText({ latest }: { latest: TemperatureEntry }): string {
   const { t } = useTranslation('people');
   const elapsed = formatElapsedTime(Date.parse(latest.takenAt), useNowMs());
-  return ` · ${t('card.lastReading', { elapsed })}`;
+  return bindUnits(` · ${t('card.lastReading', { elapsed })}`);
 }
 
 type Props = { profile: Profile; onOpen: (profileId: string) => void };
 
-export const PersonCard = memo(function PersonCard({
+export const PersonCard = memo(function ProfileCard({
   profile,
   onOpen,
 }: Props): ReactElement {
@@ -61,7 +62,7 @@ export const PersonCard = memo(function PersonCard({
       style={({ pressed }) => [styles.container, pressed && styles.pressed]}
     >
       <Card style={styles.card}>
-        <Row wraps gap={spacing.xs} rowGap={0}>
+        <Row wraps gap={spacing.xs} rowGap={isLargeText ? spacing.xs : 0}>
           <Touchable
             label={`${profile.name}, ${ageAndWeight}`}
             onPress={openDashboard}
@@ -110,7 +111,7 @@ const useStyles = createStyles(({ isLargeText }) => ({
     alignItems: 'center',
     gap: spacing.md,
     flexGrow: 1,
-    flexBasis: isLargeText ? '100%' : 160,
+    flexBasis: isLargeText ? '100%' : 152,
   },
   names: { flex: 1 },
   episode: { paddingHorizontal: 2 },

@@ -8,6 +8,7 @@ import {
   getTemperatureBand,
 } from '../../features/temperature';
 import type { Profile, TemperatureEntry } from '../../shared/schemas';
+import { useTheme } from '../../shared/theme';
 import { Tag, Touchable } from '../../shared/ui';
 import { TONE_BY_BAND } from '../common/temperatureBands';
 import { useEntrySheets } from '../entry/useEntrySheets';
@@ -18,6 +19,7 @@ type Props = { profile: Profile; latest: TemperatureEntry | undefined };
 export function TemperatureShortcut({ profile, latest }: Props): ReactElement {
   const { t } = useTranslation(['people', 'temperature']);
   const { tempUnit, feverThresholdC } = useSettings();
+  const { isNarrow } = useTheme();
   const { openTemperatureSheet } = useEntrySheets();
   const action = t('card.logTemperatureLabel', { name: profile.name });
   const band = latest && getTemperatureBand(latest.celsius, feverThresholdC);
@@ -34,7 +36,7 @@ export function TemperatureShortcut({ profile, latest }: Props): ReactElement {
       style={styles.shortcut}
     >
       <Tag
-        icon="thermometer"
+        icon={reading && isNarrow ? undefined : 'thermometer'}
         tone={band ? TONE_BY_BAND[band] : 'accent'}
         title={reading ?? t('card.logTemperature')}
       />

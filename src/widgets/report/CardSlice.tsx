@@ -11,9 +11,9 @@ export function CardSlice({ part, children }: Props): ReactElement {
   return <View style={[styles.slice, styles[part]]}>{children}</View>;
 }
 
-const useStyles = createStyles(({ colors, isLargeText }) => ({
+const useStyles = createStyles(({ colors, isNarrow }) => ({
   slice: {
-    paddingHorizontal: isLargeText ? spacing.md : spacing.lg,
+    paddingHorizontal: isNarrow ? spacing.md : spacing.lg,
     backgroundColor: colors.surface,
   },
   top: {

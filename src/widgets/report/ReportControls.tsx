@@ -44,6 +44,7 @@ function EpisodeField({ episode, onChange }: EpisodeFieldProps): ReactElement {
 
   return (
     <SelectField
+      isOnCanvas
       label={t('episode')}
       isLabelHidden
       value={formatPeriodOption({ kind: 'episode', episode }, today, locale)}
@@ -76,6 +77,7 @@ function DateField({ bound, selection }: DateFieldProps): ReactElement {
   return (
     <View style={styles.date}>
       <SelectField
+        isOnCanvas
         label={t(bound)}
         value={formatDate(range[bound], 'medium', locale)}
         error={hasError ? t('endBeforeStart') : undefined}
@@ -108,6 +110,7 @@ export function ReportControls({ profile, selection }: Props): ReactElement {
       <Row stacking="stretch" wraps={!isLargeText}>
         <View style={styles.person}>
           <SelectField
+            isOnCanvas
             label={t('person')}
             isLabelHidden
             value={profile.name}

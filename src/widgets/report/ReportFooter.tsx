@@ -30,7 +30,7 @@ export function ReportFooter({ report }: Props): ReactElement {
       {status === 'failed' && failure}
       <Button
         title={isCreating ? t('creating') : t('share')}
-        icon={isLargeText ? undefined : 'share'}
+        icon="share"
         isBusy={isCreating}
         onPress={startExport}
       />

@@ -8,13 +8,14 @@ import {
   type Report,
 } from '../../features/report';
 import { useNowMs } from '../../features/store';
-import { createStyles, spacing } from '../../shared/theme';
+import { createStyles, spacing, useTheme } from '../../shared/theme';
 import { Row, Tag, Text } from '../../shared/ui';
 
 type Props = { report: Report };
 
 function KeyFigureTile({ label, value, details }: KeyFigure): ReactElement {
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   return (
     <View accessible style={styles.tile}>
       <Text variant="caption" color="textSecondary">
@@ -26,7 +27,7 @@ function KeyFigureTile({ label, value, details }: KeyFigure): ReactElement {
       {details.map(detail => (
         <Text
           key={detail}
-          variant="tabLabel"
+          variant={isLargeText ? 'caption' : 'tabLabel'}
           weight="regular"
           color="textSecondary"
         >

@@ -36,13 +36,7 @@ export function EntryContent({
       </Text>
       {!isLargeText && badge}
       <Fill style={styles.texts}>
-        {/* At the largest size of `body`, "(acetaminophen)" is wider than a small screen. */}
-        <Text
-          variant={isLargeText ? 'text' : 'body'}
-          weight={isLargeText ? 'semibold' : 'medium'}
-        >
-          {title}
-        </Text>
+        <Text variant="body">{title}</Text>
         {amount && (
           <Text variant="caption" color="textSecondary">
             {amount}

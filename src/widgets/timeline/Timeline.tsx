@@ -13,7 +13,7 @@ import {
 import { formatDay } from '../../shared/datetime';
 import { capitalizeFirstLetter } from '../../shared/format';
 import { SCREEN_GUTTER, spacing, useTheme } from '../../shared/theme';
-import { ScreenScroll, SectionLabel, Text } from '../../shared/ui';
+import { ScreenScroll, SectionLabel, Text, ToastSpacer } from '../../shared/ui';
 import { ActiveEpisodeCard } from './ActiveEpisodeCard';
 import { ChartCard } from './ChartCard';
 import { CompletedEpisodeCard } from './CompletedEpisodeCard';
@@ -92,14 +92,17 @@ export function Timeline(props: EpisodeProps): ReactElement {
         </View>
       }
       ListFooterComponent={
-        isActive ? (
-          <View style={styles.footer}>
-            <Text variant="caption" color="textSecondary" isCentered>
-              {t('swipeHint')}
-            </Text>
-            <ActiveEpisodeCard {...props} hasEntries />
-          </View>
-        ) : null
+        <>
+          {isActive && (
+            <View style={styles.footer}>
+              <Text variant="caption" color="textSecondary" isCentered>
+                {t('swipeHint')}
+              </Text>
+              <ActiveEpisodeCard {...props} hasEntries />
+            </View>
+          )}
+          <ToastSpacer />
+        </>
       }
     />
   );

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createStyles, radii, spacing, useTheme } from '../../shared/theme';
-import { GradientFill, Icon, Text } from '../../shared/ui';
+import { GradientFill, Text } from '../../shared/ui';
+import { AppLogo } from './AppLogo';
 
 /** Its lower edge lies under the rounded top of the panel that follows. */
 export function WelcomeHero(): ReactElement {
@@ -16,7 +17,7 @@ export function WelcomeHero(): ReactElement {
       <View style={[styles.circle, styles.leftCircle]} />
       <View style={[styles.circle, styles.rightCircle]} />
       <View style={styles.logo}>
-        <Icon name="thermometer" size={64} color="onGradient" />
+        <AppLogo />
       </View>
       <Text role="heading" variant="heading" color="onGradient" isCentered>
         {t('appName')}
@@ -46,7 +47,6 @@ const useStyles = createStyles(({ colors }) => ({
   leftCircle: { top: spacing.sm, left: -70, width: 170, height: 170 },
   rightCircle: { bottom: -110, right: -80, width: 270, height: 270 },
   logo: {
-    padding: spacing.xl,
     borderRadius: 32,
     backgroundColor: colors.headerCard,
   },

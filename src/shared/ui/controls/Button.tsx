@@ -29,6 +29,7 @@ type Props = {
   /** What a screen reader says, where `title` alone is ambiguous. */
   label?: string;
   variant?: ButtonVariant;
+  /** Omitted at large text. */
   icon?: IconName;
   isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
@@ -67,7 +68,9 @@ export function Button({
           color={getForegroundColor(theme, color)}
         />
       )}
-      {icon && !isBusy && <Icon name={icon} size={20} color={color} />}
+      {icon && !isBusy && !theme.isLargeText && (
+        <Icon name={icon} size={20} color={color} />
+      )}
       <Text variant="body" weight="semibold" color={color} isCentered>
         {title}
       </Text>
@@ -75,14 +78,15 @@ export function Button({
   );
 }
 
-const useStyles = createStyles(({ colors, isLargeText }) => ({
+const useStyles = createStyles(({ colors, isNarrow }) => ({
   button: {
     flexDirection: 'row',
-    flexWrap: isLargeText ? 'wrap' : 'nowrap',
+
     alignItems: 'center',
     justifyContent: 'center',
-    columnGap: spacing.sm,
-    paddingHorizontal: isLargeText ? spacing.md : spacing.xl,
+    gap: spacing.sm,
+    maxWidth: '100%',
+    paddingHorizontal: isNarrow ? spacing.md : spacing.xl,
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
     overflow: 'hidden',

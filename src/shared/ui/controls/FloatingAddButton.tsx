@@ -1,7 +1,12 @@
 import type { ReactElement } from 'react';
+import Animated, {
+  useAnimatedStyle,
+  withTiming,
+} from 'react-native-reanimated';
 
 import {
   createStyles,
+  durations,
   radii,
   SCREEN_GUTTER,
   spacing,
@@ -10,6 +15,7 @@ import {
 import { GradientFill } from '../GradientFill';
 import { Icon } from '../Icon';
 import { Touchable } from './Touchable';
+import { useToastInset } from '../toast/ToastProvider';
 
 const DIAMETER = 56;
 
@@ -18,22 +24,33 @@ export const FLOATING_BUTTON_CLEARANCE = DIAMETER + 2 * spacing.lg;
 
 type Props = { label: string; onPress: () => void };
 
+/** It rises above the toasts. */
 export function FloatingAddButton({ label, onPress }: Props): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
+  const toastInset = useToastInset();
+  const liftStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateY: withTiming(-toastInset, { duration: durations.normal }) },
+    ],
+  }));
   return (
-    <Touchable label={label} onPress={onPress} style={styles.button}>
-      <GradientFill gradient={colors.buttonGradient} />
-      <Icon name="plus" size={28} color="onGradient" />
-    </Touchable>
+    <Animated.View style={[styles.anchor, liftStyle]}>
+      <Touchable label={label} onPress={onPress} style={styles.button}>
+        <GradientFill gradient={colors.buttonGradient} />
+        <Icon name="plus" size={28} color="onGradient" />
+      </Touchable>
+    </Animated.View>
   );
 }
 
 const useStyles = createStyles(() => ({
-  button: {
+  anchor: {
     position: 'absolute',
     right: SCREEN_GUTTER + spacing.xs,
     bottom: spacing.lg,
+  },
+  button: {
     width: DIAMETER,
     height: DIAMETER,
     alignItems: 'center',

@@ -97,7 +97,11 @@ export function SegmentedControl<Value extends string>({
 const useStyles = createStyles(({ colors }) => ({
   track: { borderRadius: radii.control, backgroundColor: colors.progressTrack },
   row: { flexDirection: 'row' },
-  segment: { justifyContent: 'center', padding: spacing.sm },
+  segment: {
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
   equalWidth: { flex: 1 },
   thumbFrame: { position: 'absolute', top: 0, bottom: 0 },
   thumb: {

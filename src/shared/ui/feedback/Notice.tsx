@@ -14,6 +14,8 @@ type Props = {
   title?: string;
   tone?: ToneName;
   icon?: IconName;
+  /** Replaces the tint of `tone` with solid red, for advice that cannot wait. */
+  isUrgent?: boolean;
   /** Speaks the notice when it appears or changes. */
   isAnnounced?: boolean;
   /** Buttons of the `surface` variant. */
@@ -25,27 +27,42 @@ export function Notice({
   title,
   tone = 'accent',
   icon = tone === 'accent' ? 'info' : 'triangle-alert',
+  isUrgent = false,
   isAnnounced = false,
   actions,
 }: Props): ReactElement {
-  const backgroundColor = useTheme().colors.tones[tone].tint;
+  const { colors, isLargeText } = useTheme();
+  const backgroundColor = isUrgent
+    ? colors.destructiveFill
+    : colors.tones[tone].tint;
+  const accentColor = isUrgent ? 'onGradient' : tone;
   useAnnouncement(
     isAnnounced ? [title, message].filter(Boolean).join('. ') : null,
   );
   return (
     <View style={[styles.notice, { backgroundColor }]}>
       <Row gap={10} stacking="start" style={styles.content}>
-        <Icon name={icon} size={22} color={tone} />
+        <Icon name={icon} size={22} color={accentColor} />
         <Fill style={styles.texts}>
           {title && (
-            <Text variant="body" weight="semibold" color={tone}>
+            <Text variant="body" weight="semibold" color={accentColor}>
               {title}
             </Text>
           )}
-          <Text>{message}</Text>
+          {isUrgent ? (
+            <Text variant="body" color="onGradient">
+              {message}
+            </Text>
+          ) : (
+            <Text>{message}</Text>
+          )}
         </Fill>
       </Row>
-      {actions && <View style={styles.actions}>{actions}</View>}
+      {actions && (
+        <Row stacking="stretch" wraps={!isLargeText} style={styles.actions}>
+          {actions}
+        </Row>
+      )}
     </View>
   );
 }
@@ -59,10 +76,5 @@ const styles = StyleSheet.create({
   },
   content: { alignItems: 'flex-start' },
   texts: { gap: 2, paddingTop: 1 },
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    gap: spacing.sm,
-  },
+  actions: { justifyContent: 'flex-end' },
 });

@@ -17,6 +17,8 @@ type Props = FieldProps & {
   icon?: IconName;
   /** Secondary text that replaces the chevron. */
   suffix?: string;
+  /** For a field outside a card or sheet, where the usual fill is too close to the canvas colour. */
+  isOnCanvas?: boolean;
   onPress: () => void;
 };
 
@@ -26,6 +28,7 @@ export function SelectField({
   placeholder,
   icon,
   suffix,
+  isOnCanvas = false,
   onPress,
   ...fieldProps
 }: Props): ReactElement {
@@ -38,7 +41,11 @@ export function SelectField({
         label={[label, value, suffix].filter(Boolean).join(', ')}
         accessibilityHint={error}
         onPress={onPress}
-        style={[fieldStyles.pill, error !== undefined && fieldStyles.invalid]}
+        style={[
+          fieldStyles.pill,
+          isOnCanvas && fieldStyles.onCanvas,
+          error !== undefined && fieldStyles.invalid,
+        ]}
       >
         {icon && !isLargeText && (
           <Icon name={icon} size={20} color="textSecondary" />

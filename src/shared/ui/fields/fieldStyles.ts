@@ -14,6 +14,7 @@ export const useFieldStyles = createStyles(({ colors }) => ({
     borderColor: colors.inputBackground,
     backgroundColor: colors.inputBackground,
   },
+  onCanvas: { borderColor: colors.surface, backgroundColor: colors.surface },
   focused: { borderColor: colors.tones.accent.text },
   invalid: { borderColor: colors.tones.danger.text },
 }));

@@ -8,11 +8,11 @@ export function Card({ style, ...viewProps }: ViewProps): ReactElement {
   return <View {...viewProps} style={[styles.card, style]} />;
 }
 
-const useStyles = createStyles(({ colors, isLargeText }) => ({
+const useStyles = createStyles(({ colors, isNarrow }) => ({
   card: {
     gap: spacing.md,
     paddingVertical: spacing.lg,
-    paddingHorizontal: isLargeText ? spacing.md : spacing.lg,
+    paddingHorizontal: isNarrow ? spacing.md : spacing.lg,
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },

@@ -18,6 +18,8 @@ type Props = {
   leading?: ReactNode;
   /** Replaces the chevron. It may be a control only when the row has no `onPress`. */
   trailing?: ReactNode;
+  /** Replaces the chevron, and stays at the end of the row at large text. */
+  trailingIcon?: IconName;
   role?: 'button' | 'switch' | 'radio';
   isChecked?: boolean;
   isDestructive?: boolean;
@@ -31,6 +33,7 @@ export function ListRow({
   icon,
   leading,
   trailing,
+  trailingIcon,
   role = 'button',
   isChecked,
   isDestructive = false,
@@ -39,7 +42,11 @@ export function ListRow({
   const styles = useStyles();
   const { isLargeText } = useTheme();
   const hasChevron =
-    onPress && role === 'button' && !isDestructive && !trailing;
+    onPress &&
+    role === 'button' &&
+    !isDestructive &&
+    !trailing &&
+    !trailingIcon;
   const content = (
     <>
       {!isLargeText && leading}
@@ -68,6 +75,7 @@ export function ListRow({
         )}
         {trailing}
       </Row>
+      {trailingIcon && <Icon name={trailingIcon} size={20} color="accent" />}
       {hasChevron && <Icon name="chevron-right" size={20} color="iconMuted" />}
     </>
   );

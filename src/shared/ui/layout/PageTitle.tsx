@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
   },
   titles: {
     flexGrow: 1,
-    flexBasis: 180,
+    flexBasis: 160,
     justifyContent: 'center',
     minHeight: TOUCH_TARGET,
   },

@@ -15,6 +15,7 @@ import {
 
 import { createStyles, SCREEN_GUTTER, spacing } from '../../theme';
 import { ScrollIntoViewContext, useScrollIntoView } from './scrollIntoView';
+import { ToastSpacer } from '../toast/ToastSpacer';
 
 type Props = {
   /** Spans the full width above the children, and scrolls with them. */
@@ -51,6 +52,7 @@ export function ScreenScroll({ hero, footer, children }: Props): ReactElement {
           <View ref={contentRef} collapsable={false} style={styles.grow}>
             {hero}
             <View style={[styles.grow, styles.content]}>{children}</View>
+            {!footer && <ToastSpacer />}
           </View>
         </KeyboardAwareScrollView>
       </View>
@@ -62,6 +64,7 @@ export function ScreenScroll({ hero, footer, children }: Props): ReactElement {
           >
             {footer}
           </View>
+          <ToastSpacer />
         </KeyboardStickyView>
       )}
     </ScrollIntoViewContext>

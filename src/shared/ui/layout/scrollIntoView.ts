@@ -1,11 +1,12 @@
 import { createContext, type RefObject, useCallback, useRef } from 'react';
 import type { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { spacing } from '../../theme';
 
 type ScrollIntoView = (target: View) => void;
 
-type Scrollable = { scrollTo(options: { y: number }): void };
+type Scrollable = { scrollTo(options: { y: number; animated: boolean }): void };
 
 /** Provided by the nearest scrolling screen or sheet. */
 export const ScrollIntoViewContext = createContext<ScrollIntoView | null>(null);
@@ -24,6 +25,7 @@ export function useScrollIntoView({
   viewportRef,
   contentRef,
 }: ScrollViews): ScrollIntoView {
+  const isMotionReduced = useReducedMotion();
   const isScheduledRef = useRef(false);
 
   return useCallback(
@@ -31,7 +33,10 @@ export function useScrollIntoView({
       function scrollToTarget(): void {
         if (contentRef.current) {
           target.measureLayout(contentRef.current, (_x, y) =>
-            scrollRef.current?.scrollTo({ y: Math.max(0, y - spacing.lg) }),
+            scrollRef.current?.scrollTo({
+              y: Math.max(0, y - spacing.lg),
+              animated: !isMotionReduced,
+            }),
           );
         }
       }
@@ -54,6 +59,6 @@ export function useScrollIntoView({
         requestAnimationFrame(scrollIfHidden);
       }
     },
-    [scrollRef, viewportRef, contentRef],
+    [scrollRef, viewportRef, contentRef, isMotionReduced],
   );
 }

@@ -85,7 +85,12 @@ export function SheetHeader({
 }
 
 const styles = StyleSheet.create({
-  prompt: { alignItems: 'center', gap: spacing.md, paddingTop: spacing.md },
+  prompt: {
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.md,
+  },
   inset: { paddingLeft: spacing.sm },
   topAligned: { alignItems: 'flex-start' },
 });

@@ -10,7 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { getNameKey } from '../../format';
 import { SCREEN_GUTTER, spacing } from '../../theme';
 import { SEARCH_MIN_ITEM_COUNT, SearchField } from '../fields/SearchField';
-import { Icon } from '../Icon';
+
 import { ListCard } from '../layout/ListCard';
 import { ListRow } from '../layout/ListRow';
 import { Text } from '../Text';
@@ -66,11 +66,7 @@ function OptionSheet<Value extends string | number>({
                 {...rowProps}
                 role="radio"
                 isChecked={value === selectedValue}
-                trailing={
-                  value === selectedValue && (
-                    <Icon name="check" color="accent" />
-                  )
-                }
+                trailingIcon={value === selectedValue ? 'check' : undefined}
                 onPress={() => onPick(value)}
               />
             ))}

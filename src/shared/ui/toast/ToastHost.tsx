@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Animated, { FadeInDown } from 'react-native-reanimated';
+import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 
 import {
   createStyles,
@@ -9,6 +9,7 @@ import {
   radii,
   SCREEN_GUTTER,
   spacing,
+  TOAST_DURATION_MS,
   TOUCH_TARGET,
   useTheme,
 } from '../../theme';
@@ -18,9 +19,8 @@ import { Row } from '../layout/Row';
 import { Text } from '../Text';
 import { type ToastRecord, useToastRecords, useToasts } from './ToastProvider';
 
-export const TOAST_DURATION_MS = 5000;
-
 const ENTERING_ANIMATION = FadeInDown.duration(durations.normal);
+const EXITING_ANIMATION = FadeOut.duration(durations.fast);
 
 function Toast({ id, message, isError, onUndo }: ToastRecord): ReactElement {
   const { t } = useTranslation();
@@ -34,7 +34,11 @@ function Toast({ id, message, isError, onUndo }: ToastRecord): ReactElement {
   }, [id, dismissToast]);
 
   return (
-    <Animated.View entering={ENTERING_ANIMATION} style={styles.toast}>
+    <Animated.View
+      entering={ENTERING_ANIMATION}
+      exiting={EXITING_ANIMATION}
+      style={styles.toast}
+    >
       <Row gap={0} stacking="stretch">
         <Row style={styles.message}>
           {!isLargeText && (
@@ -73,8 +77,12 @@ type Props = { bottomOffset: number };
 /** The newest toast is on top, so that an Undo button does not move when another toast arrives. */
 export function ToastHost({ bottomOffset }: Props): ReactElement {
   const styles = useStyles();
+  const { setToastInset } = useToasts();
   return (
-    <View style={[styles.host, { bottom: bottomOffset + spacing.sm }]}>
+    <View
+      onLayout={event => setToastInset(event.nativeEvent.layout.height)}
+      style={[styles.host, { bottom: bottomOffset }]}
+    >
       {useToastRecords().map(record => (
         <Toast key={record.id} {...record} />
       ))}
@@ -88,10 +96,13 @@ const useStyles = createStyles(({ colors }) => ({
     left: SCREEN_GUTTER,
     right: SCREEN_GUTTER,
     flexDirection: 'column-reverse',
-    gap: spacing.sm,
     pointerEvents: 'box-none',
   },
-  toast: { borderRadius: radii.control, backgroundColor: colors.textPrimary },
+  toast: {
+    marginBottom: spacing.sm,
+    borderRadius: radii.control,
+    backgroundColor: colors.textPrimary,
+  },
   message: {
     flexGrow: 1,
     flexShrink: 1,

@@ -23,19 +23,24 @@ type ToastControls = {
   showToast(request: ToastRequest): void;
   dismissToast(id: number): void;
   dismissUndoToasts(): void;
+  /** Called by `ToastHost` with its height. */
+  setToastInset(height: number): void;
 };
 
 const [ToastControlsContext, useToasts] =
   createRequiredContext<ToastControls>('ToastProvider');
 const [ToastRecordsContext, useToastRecords] =
   createRequiredContext<ToastRecord[]>('ToastProvider');
-export { useToastRecords, useToasts };
+const [ToastInsetContext, useToastInset] =
+  createRequiredContext<number>('ToastProvider');
+export { useToastInset, useToastRecords, useToasts };
 
 type Props = { children: ReactNode };
 
 /** Holds the toasts. Each keeps its own timeout, so two quick deletions can both be undone. */
 export function ToastProvider({ children }: Props): ReactElement {
   const [records, setRecords] = useState<ToastRecord[]>([]);
+  const [toastInset, setToastInset] = useState(0);
   const nextIdRef = useRef(0);
 
   const controls = useMemo<ToastControls>(
@@ -55,13 +60,16 @@ export function ToastProvider({ children }: Props): ReactElement {
         setRecords(current => current.filter(toast => toast.id !== id)),
       dismissUndoToasts: () =>
         setRecords(current => current.filter(toast => !toast.onUndo)),
+      setToastInset,
     }),
     [],
   );
 
   return (
     <ToastControlsContext value={controls}>
-      <ToastRecordsContext value={records}>{children}</ToastRecordsContext>
+      <ToastRecordsContext value={records}>
+        <ToastInsetContext value={toastInset}>{children}</ToastInsetContext>
+      </ToastRecordsContext>
     </ToastControlsContext>
   );
 }
