@@ -8,8 +8,9 @@
     <link rel="stylesheet" href="./preview/preview.css" />
   </head>
   <body>
+    <header><h1 class="visually-hidden">Preview</h1></header>
     <div id="root"></div>
-    <div id="announcements" aria-live="polite"></div>
+    <div id="announcements" class="visually-hidden" aria-live="polite"></div>
     <script type="module" src="./main.tsx"></script>
   </body>
 </html>

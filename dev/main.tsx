@@ -23,15 +23,24 @@ const services = createPreviewServices(parameters);
 // The benchmark subtracts this, since a phone does not generate its data at start-up.
 performance.measure('createServices', { start: servicesStartMs });
 
-createRoot(document.getElementById('root')!).render(
-  <>
-    <main className="phone">
-      <SafeAreaProvider>
-        <SafeAreaInsetsContext value={PHONE_INSETS}>
-          <App services={services} fontScale={parameters.fontScale} />
-        </SafeAreaInsetsContext>
-      </SafeAreaProvider>
-    </main>
-    <DevControls />
-  </>,
-);
+const root = createRoot(document.getElementById('root')!);
+
+function renderPreview(): void {
+  const { fontScale } = parsePreviewParameters(location.search);
+  root.render(
+    <>
+      <main className="phone">
+        <SafeAreaProvider>
+          <SafeAreaInsetsContext value={PHONE_INSETS}>
+            <App services={services} fontScale={fontScale} />
+          </SafeAreaInsetsContext>
+        </SafeAreaProvider>
+      </main>
+      <DevControls />
+    </>,
+  );
+}
+
+renderPreview();
+// As on a phone, the font scale can change while the app runs.
+addEventListener('popstate', renderPreview);

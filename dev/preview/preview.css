@@ -56,7 +56,7 @@ body {
   display: none;
 }
 
-#announcements {
+.visually-hidden {
   position: absolute;
   top: 0;
   width: 1px;

@@ -10,12 +10,14 @@ import { addEdgeCases } from './edgeCases';
 import { addFamily } from './family';
 import { addFamilyWithHistory } from './history';
 import { addWard } from './ward';
+import { addAdviceCases } from './advice';
 
 const SCENARIOS = {
   empty: null,
   noPeople: () => {},
   family: addFamily,
   edgeCases: addEdgeCases,
+  advice: addAdviceCases,
   manyProfiles: builder => addWard(builder, 12),
   fiftyProfiles: builder => addWard(builder, 50),
   familyHistory: builder => addFamilyWithHistory(builder, 2500),

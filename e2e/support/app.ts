@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { FileChooser, Locator, Page } from '@playwright/test';
 
 export const DEFAULT_NOW = '2027-01-13T12:40:00Z';
 
@@ -13,7 +13,7 @@ export async function openApp(
   await page.goto(
     `/?${new URLSearchParams({ now: DEFAULT_NOW, ...parameters })}`,
   );
-  await page.getByRole('heading').first().waitFor();
+  await page.getByRole('main').getByRole('heading').first().waitFor();
 }
 
 /** A string matches the whole accessible name. */
@@ -50,4 +50,15 @@ export async function answerPicker(
     await page.getByLabel('Time', { exact: true }).fill(value.time);
   }
   await press(page, 'Done');
+}
+
+/** Presses a button that opens the file picker, and picks `file`. */
+export async function pickFile(
+  page: Page,
+  buttonName: string,
+  file: Parameters<FileChooser['setFiles']>[0],
+) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await press(page, buttonName);
+  await (await fileChooser).setFiles(file);
 }
