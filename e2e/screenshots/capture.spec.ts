@@ -19,8 +19,8 @@ const SCREEN_DISPLAYS: Record<string, Display> = {
 
 /** Captured with all of the scrolled content, at 1 pixel per point. */
 const FULL_CONTENT_DISPLAYS: Record<string, Display> = {
-  '430': { ...DEFAULT_DISPLAY, width: 430, height: 932 },
-  '320': SMALL_DISPLAY,
+  '430-scale-1': { ...DEFAULT_DISPLAY, width: 430, height: 932 },
+  '320-scale-1': SMALL_DISPLAY,
   '320-scale-2': { ...SMALL_DISPLAY, fontScale: 2 },
   '320-scale-3.1': { ...SMALL_DISPLAY, fontScale: 3.1 },
 };

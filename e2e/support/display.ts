@@ -24,7 +24,7 @@ export const SMALL_DISPLAY: Display = {
 const IDLE_FRAME_COUNT = 5;
 
 /** Resolves once the DOM has not changed for `IDLE_FRAME_COUNT` frames. */
-export async function waitForStableLayout(page: Page) {
+async function waitForStableLayout(page: Page) {
   await page.evaluate(async idleFrameCount => {
     let remainingFrameCount = idleFrameCount;
     const observer = new MutationObserver(() => {
@@ -49,6 +49,8 @@ export async function setDisplay(
 ) {
   await page.emulateMedia({ colorScheme });
   await page.setViewportSize({ width, height });
+  // A bottom sheet keeps its old position if the window and its content change size in the same frame.
+  await waitForStableLayout(page);
   await page.evaluate(scale => {
     const url = new URL(location.href);
     url.searchParams.set('fontScale', String(scale));
