@@ -1,5 +1,5 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { type ReactElement, useCallback } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useDeviceLocale } from '../../features/store';
@@ -8,6 +8,8 @@ import { SCREEN_GUTTER, spacing } from '../../shared/theme';
 import { SectionLabel, ToastSpacer } from '../../shared/ui';
 import { EpisodeCard } from './EpisodeCard';
 import { getStartDate } from './episodePeriod';
+
+const SCROLLING_DRAW_DISTANCE = 250;
 
 type Props = {
   /** Newest first. */
@@ -23,6 +25,8 @@ export function EpisodeList({
   onEpisodePress,
 }: Props): ReactElement {
   const { timeZone } = useDeviceLocale();
+  // Until the list scrolls, only the visible cards render, so a long history opens as fast as a short one.
+  const [drawDistance, setDrawDistance] = useState(0);
   const renderItem = useCallback(
     ({ item, index }: ListRenderItemInfo<Episode>) => {
       const getYear = (episode: Episode): string =>
@@ -44,6 +48,8 @@ export function EpisodeList({
   return (
     <FlashList
       data={episodes}
+      drawDistance={drawDistance}
+      onScroll={() => setDrawDistance(SCROLLING_DRAW_DISTANCE)}
       renderItem={renderItem}
       keyExtractor={episode => episode.id}
       maintainVisibleContentPosition={{ disabled: true }}
