@@ -6,6 +6,7 @@ import {
 } from '../../../testing/storeHarness';
 import {
   backupImported,
+  deleteDose,
   deleteProduct,
   editDose,
   saveProduct,
@@ -152,6 +153,29 @@ describe('editing a dose', () => {
     logStrength(WEAK, 6);
     edit(logStrength(STRONG, 10).dose, { profileId: addChild() });
     expect(getPreselectedMgPerMl()).toBe(24);
+  });
+});
+
+describe('the product that a person last took', () => {
+  it('stays preselected when an earlier dose of another strength is logged', () => {
+    const { getPreselectedMgPerMl, logStrength } = setUp();
+    logStrength(STRONG, 10);
+    logStrength(WEAK, 4);
+    expect(getPreselectedMgPerMl()).toBe(50);
+  });
+
+  it('is preselected again when a later dose of another strength is deleted', () => {
+    const { dispatch, getPreselectedMgPerMl, logStrength } = setUp();
+    logStrength(STRONG, 4);
+    dispatch(deleteDose(logStrength(WEAK, 10).dose));
+    expect(getPreselectedMgPerMl()).toBe(50);
+  });
+
+  it('is preselected when the deletion of its dose is undone', () => {
+    const { dispatch, getPreselectedMgPerMl, logStrength } = setUp();
+    logStrength(WEAK, 4);
+    dispatch(dispatch(deleteDose(logStrength(STRONG, 10).dose)));
+    expect(getPreselectedMgPerMl()).toBe(50);
   });
 });
 

@@ -83,7 +83,7 @@ export function reassignProduct(
 }
 
 /** Preselects the product of `dose` for the person; empty if it has none or is preselected already. */
-export function preselectProduct(
+function preselectProduct(
   state: RootState,
   profileId: string,
   { drug, productId }: DoseEntry,
@@ -94,14 +94,15 @@ export function preselectProduct(
     : [{ profileId, drug, productId }];
 }
 
-/** After `dose` moves to another person, its owner's preselection returns to the product that they did take. */
-function withdrawPreselection(
+/** After `dose` is deleted or moves to another person, its owner's preselection returns to the product that they did take. */
+export function withdrawPreselection(
   state: RootState,
   dose: DoseEntry,
 ): Preselection[] {
   const profileId = findOwnerId(state, dose)!;
   const { drug } = dose;
   if (
+    selectLastDose(state, profileId, drug)?.id !== dose.id ||
     !dose.productId ||
     dose.productId !== findPreselectedId(state, { profileId, drug })
   ) {
@@ -118,8 +119,8 @@ function withdrawPreselection(
   return [{ profileId, drug, productId }];
 }
 
-/** A corrected product is preselected only if the dose is the person's last of that drug. */
-export function findEditPreselections(
+/** The product of a new or corrected dose is preselected only if the dose is the person's last of that drug. */
+export function findPreselections(
   state: RootState,
   previous: DoseEntry | undefined,
   next: DoseEntry,

@@ -16,9 +16,9 @@ import {
 } from './doseFields';
 import {
   assignProduct,
-  findEditPreselections,
-  preselectProduct,
+  findPreselections,
   reassignProduct,
+  withdrawPreselection,
 } from './doseProducts';
 import {
   assignActiveEpisode,
@@ -56,7 +56,7 @@ function commitDoseChange(
   };
 }
 
-/** A `strength` that no saved product has is saved as one. The product becomes the person's preselected one. */
+/** A `strength` that no saved product has is saved as one. */
 export function logDose(input: DoseInput): AppThunk<Undo> {
   return (dispatch, getState, { createId }) => {
     const updatedAt = dispatch(createTimestamp());
@@ -76,7 +76,12 @@ export function logDose(input: DoseInput): AppThunk<Undo> {
       loggedAt: dispatch(createLoggedAt(input)),
       updatedAt,
     });
-    const preselections = preselectProduct(getState(), input.profileId, next);
+    const preselections = findPreselections(
+      getState(),
+      undefined,
+      next,
+      input.profileId,
+    );
     return dispatch(
       commitDoseChange(actions.doseLogged, {
         next,
@@ -114,7 +119,7 @@ export function editDose(
       ? dispatch(createLoggedAt(input))
       : base.loggedAt;
     const next = doseEntrySchema.parse({ ...edited, loggedAt, updatedAt });
-    const preselections = findEditPreselections(
+    const preselections = findPreselections(
       getState(),
       previous,
       next,
@@ -136,7 +141,12 @@ export function deleteDose(entry: DoseEntry): AppThunk<Undo> {
   return (dispatch, getState) => {
     const previous = findDose(getState(), entry);
     return previous
-      ? dispatch(commitDoseChange(actions.doseDeleted, { previous }))
+      ? dispatch(
+          commitDoseChange(actions.doseDeleted, {
+            previous,
+            preselections: withdrawPreselection(getState(), previous),
+          }),
+        )
       : NO_UNDO;
   };
 }

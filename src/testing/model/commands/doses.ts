@@ -112,7 +112,14 @@ function createLogCommand(
       updatedAtMs: phone.getNowMs(),
     };
     commitChange(phone, store.logDose(toDoseInput(next, givenAtMs)), { next });
-    if (next.strength) {
+    const hasLaterDose = phone.data.entries.some(
+      entry =>
+        entry.kind === 'dose' &&
+        entry.profileId === profile.id &&
+        entry.drug === next.drug &&
+        entry.timeMs > next.timeMs,
+    );
+    if (next.strength && !hasLaterDose) {
       expect(findTileProduct(phone.data, profile.id, next.drug)).toMatchObject(
         next.strength,
       );
