@@ -2,14 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import {
+  convertMgToQuantity,
+  describeViolations,
+  type DoseReview,
+  getAmountStep,
+} from '../../features/doseForm';
 import { formatMg, formatQuantity, formatStrength } from '../../shared/format';
 import type { Strength } from '../../shared/schemas';
 import { spacing, useTheme } from '../../shared/theme';
 import { Card, Field, Row, Text, useAnnouncement } from '../../shared/ui';
 import { AmountStepper } from './AmountStepper';
-import { describeViolations } from './describeViolations';
-import { convertMgToQuantity, getAmountStep } from './doseAmount';
-import type { DoseReview } from './doseReview';
 import { SyringeDrawing } from './SyringeDrawing';
 import { UnitsDrawing } from './UnitsDrawing';
 

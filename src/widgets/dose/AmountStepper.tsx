@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { stepQuantity, toAmountText } from '../../features/doseForm';
 import type { Drug, ProductForm } from '../../shared/schemas';
 import {
   createStyles,
@@ -11,7 +12,6 @@ import {
   useTheme,
 } from '../../shared/theme';
 import { IconButton, Row, Text, TextInput } from '../../shared/ui';
-import { stepQuantity, toAmountText } from './doseAmount';
 
 /** Text that is longer than this is set in a smaller size. */
 const MAX_DISPLAY_LENGTH = 4;

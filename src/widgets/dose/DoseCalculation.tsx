@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { describeCalculation, type DoseReview } from '../../features/doseForm';
 import {
   selectAreEarlierDosesUnknown,
   useAppSelector,
 } from '../../features/store';
 import type { Strength } from '../../shared/schemas';
 import { Text } from '../../shared/ui';
-import { describeCalculation } from './describeCalculation';
-import type { DoseReview } from './doseReview';
 
 type Props = { review: DoseReview; strength: Strength | null };
 

@@ -1,6 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import {
+  convertMgToQuantity,
+  describeViolations,
+  type DoseDraft,
+  type DoseReview,
+} from '../../features/doseForm';
 import { isWeightStale, STALE_WEIGHT_DAYS } from '../../features/dosing';
 import {
   type RootState,
@@ -17,10 +23,6 @@ import {
   formatQuantity,
 } from '../../shared/format';
 import { Notice } from '../../shared/ui';
-import { describeViolations } from './describeViolations';
-import { convertMgToQuantity } from './doseAmount';
-import type { DoseDraft } from './doseDraft';
-import type { DoseReview } from './doseReview';
 
 type Props = { review: DoseReview; draft: DoseDraft; isEditing: boolean };
 

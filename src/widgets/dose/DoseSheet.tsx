@@ -1,24 +1,24 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { deleteDose, useAppSelector } from '../../features/store';
-import { formatDrugName } from '../../shared/format';
-import { Notice } from '../../shared/ui';
-import { EditActions } from '../entry/EditActions';
-import { findEntryErrors } from '../entry/entryDraft';
-import { EntrySheetLayout } from '../entry/EntrySheetLayout';
-import { TimeAndNoteFields } from '../entry/TimeAndNoteFields';
-import { useEntryForm } from '../entry/useEntryForm';
-import { AmountCard } from './AmountCard';
-import { DoseCalculation } from './DoseCalculation';
 import {
   changeAmount,
   changeProduct,
   createDoseDraft,
   type DoseSheetRequest,
-} from './doseDraft';
+  selectDoseReview,
+} from '../../features/doseForm';
+import { findEntryErrors } from '../../features/entryForm';
+import { deleteDose, useAppSelector } from '../../features/store';
+import { formatDrugName } from '../../shared/format';
+import { Notice } from '../../shared/ui';
+import { EditActions } from '../entry/EditActions';
+import { EntrySheetLayout } from '../entry/EntrySheetLayout';
+import { TimeAndNoteFields } from '../entry/TimeAndNoteFields';
+import { useEntryForm } from '../entry/useEntryForm';
+import { AmountCard } from './AmountCard';
+import { DoseCalculation } from './DoseCalculation';
 import { DoseNotices } from './DoseNotices';
-import { selectDoseReview } from './doseReview';
 import { ProductField } from './ProductField';
 import { useLimitsChoice } from './useLimitsChoice';
 import { useSaveDose } from './useSaveDose';

@@ -1,6 +1,12 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import {
+  describeViolations,
+  type DoseDraft,
+  type DoseSheetRequest,
+  selectDoseReview,
+} from '../../features/doseForm';
 import { useAppSelector } from '../../features/store';
 import type { FlagReason } from '../../shared/schemas';
 import {
@@ -11,9 +17,6 @@ import {
   useAnnouncement,
 } from '../../shared/ui';
 import { WaitPill } from '../common/WaitPill';
-import { describeViolations } from './describeViolations';
-import type { DoseDraft, DoseSheetRequest } from './doseDraft';
-import { selectDoseReview } from './doseReview';
 
 /** "Log anyway" appears where Save was. It stays disabled for longer than a slow double tap takes. */
 export const LOG_ANYWAY_DELAY_MS = 800;

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import type { DoseProduct } from '../../features/doseForm';
 import { getStrengthPresets, isSameStrength } from '../../features/dosing';
 import {
   selectProducts,
@@ -19,7 +20,6 @@ import {
   useSheets,
 } from '../../shared/ui';
 import { StrengthSheet } from '../strengths/StrengthSheet';
-import type { DoseProduct } from './doseDraft';
 
 type Props = {
   drug: Drug;

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
-import { editDose, logDose } from '../../features/store';
-import type { FlagReason } from '../../shared/schemas';
-import { useSheets } from '../../shared/ui';
-import { findEntryErrors, hasErrors } from '../entry/entryDraft';
-import type { EntryForm } from '../entry/useEntryForm';
 import {
   type DoseDraft,
   type DoseSheetRequest,
+  selectDoseReview,
   toDoseInput,
-} from './doseDraft';
-import { selectDoseReview } from './doseReview';
+} from '../../features/doseForm';
+import { findEntryErrors, hasErrors } from '../../features/entryForm';
+import { editDose, logDose } from '../../features/store';
+import type { FlagReason } from '../../shared/schemas';
+import { useSheets } from '../../shared/ui';
+import type { EntryForm } from '../entry/useEntryForm';
 import { DoseWarningSheet } from './DoseWarningSheet';
 
 /** Returns a function that checks the draft at the time of the tap, and stores it or opens the blocking warning. */

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { EntryDraft, EntryErrors } from '../../features/entryForm';
 import { TextField } from '../../shared/ui';
-import type { EntryDraft, EntryErrors } from './entryDraft';
 import { TimeField } from './TimeField';
 import type { EntryForm } from './useEntryForm';
 

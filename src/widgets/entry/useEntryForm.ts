@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
+import type { EntryDraft } from '../../features/entryForm';
 import {
   type AppThunk,
   refreshDevice,
@@ -11,7 +12,6 @@ import {
   useAppStore,
 } from '../../features/store';
 import { useUndoToast } from '../common/useUndoToast';
-import type { EntryDraft } from './entryDraft';
 
 type Options<Draft> = {
   createDraft: (state: RootState) => Draft;

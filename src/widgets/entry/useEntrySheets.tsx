@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
+import type { DoseSheetRequest } from '../../features/doseForm';
 import { useSheets } from '../../shared/ui';
-import type { DoseSheetRequest } from '../dose/doseDraft';
 import { DoseSheet } from '../dose/DoseSheet';
 import { useLimitsChoice } from '../dose/useLimitsChoice';
 import {

@@ -2,10 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type {
+  StrengthErrors,
+  StrengthValues,
+} from '../../features/strengthForm';
 import { PRODUCT_FORMS } from '../../shared/schemas';
 import { createStyles, spacing } from '../../shared/theme';
 import { Row, SegmentedControl, Text, TextField } from '../../shared/ui';
-import type { StrengthErrors, StrengthValues } from './strengthForm';
 
 type Props = {
   values: StrengthValues;

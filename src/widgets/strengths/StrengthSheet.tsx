@@ -3,6 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 
 import { useDeviceLocale } from '../../features/store';
+import {
+  createEmptyValues,
+  parseStrengthValues,
+  type StrengthValues,
+  toStrengthValues,
+} from '../../features/strengthForm';
 import { formatDrugName } from '../../shared/format';
 import { type Drug, DRUGS, type Product } from '../../shared/schemas';
 import {
@@ -12,12 +18,6 @@ import {
   SheetLayout,
 } from '../../shared/ui';
 import { StrengthFields } from './StrengthFields';
-import {
-  createEmptyValues,
-  parseStrengthValues,
-  type StrengthValues,
-  toStrengthValues,
-} from './strengthForm';
 import { useProductActions } from './useProductActions';
 
 type Props = {

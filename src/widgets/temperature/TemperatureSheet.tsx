@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { findEntryErrors, hasErrors } from '../../features/entryForm';
 import {
   deleteTemperature,
   editTemperature,
@@ -19,7 +20,6 @@ import { formatTemperature } from '../../features/temperature';
 import { getAgeInMonths, getLocalDate } from '../../shared/datetime';
 import type { TemperatureEntry } from '../../shared/schemas';
 import { EditActions } from '../entry/EditActions';
-import { findEntryErrors, hasErrors } from '../entry/entryDraft';
 import { EntrySheetLayout } from '../entry/EntrySheetLayout';
 import { TimeAndNoteFields } from '../entry/TimeAndNoteFields';
 import { useEntryForm } from '../entry/useEntryForm';

@@ -1,3 +1,4 @@
+import type { EntryDraft } from '../../features/entryForm';
 import {
   formatTemperatureValue,
   parseTemperature,
@@ -7,7 +8,6 @@ import {
 } from '../../features/temperature';
 import { i18n } from '../../shared/i18n';
 import type { TemperatureEntry, TemperatureUnit } from '../../shared/schemas';
-import type { EntryDraft } from '../entry/entryDraft';
 import { applyKey, BACKSPACE, DECIMAL_POINT } from './keypadInput';
 
 export type TemperatureDraft = EntryDraft & {

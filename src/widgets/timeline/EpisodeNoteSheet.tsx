@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { findNoteError } from '../common/findNoteError';
+import { findNoteError } from '../../features/entryForm';
 import {
   selectEpisodeById,
   updateEpisodeNote,

@@ -1,5 +1,3 @@
-import { findNoteError } from '../common/findNoteError';
-import { FUTURE_TOLERANCE_MS } from '../../features/dosing';
 import {
   type DeviceLocale,
   formatTimeWithDay,
@@ -7,6 +5,8 @@ import {
 } from '../../shared/datetime';
 import { i18n } from '../../shared/i18n';
 import type { Profile } from '../../shared/schemas';
+import { FUTURE_TOLERANCE_MS } from '../dosing';
+import { findNoteError } from './findNoteError';
 
 /** The form values that doses and temperatures share. */
 export type EntryDraft = {
@@ -24,7 +24,7 @@ export type EntryContext = {
   locale: DeviceLocale;
 };
 
-export function hasSameTimeAndProfile(a: EntryDraft, b: EntryDraft): boolean {
+function hasSameTimeAndProfile(a: EntryDraft, b: EntryDraft): boolean {
   return a.timeMs === b.timeMs && a.profileId === b.profileId;
 }
 

@@ -1,4 +1,3 @@
-import { DRUG_RULES, findContraindication } from '../../features/dosing';
 import {
   formatDuration,
   formatElapsedTime,
@@ -11,6 +10,7 @@ import {
 } from '../../shared/format';
 import { i18n } from '../../shared/i18n';
 import type { FlagReason } from '../../shared/schemas';
+import { DRUG_RULES, findContraindication } from '../dosing';
 import type { DoseReview } from './doseReview';
 
 export type ViolationText = {

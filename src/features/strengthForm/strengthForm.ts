@@ -1,7 +1,3 @@
-import {
-  createLiquidStrength,
-  createSolidStrength,
-} from '../../features/dosing';
 import { formatMg } from '../../shared/format';
 import { i18n } from '../../shared/i18n';
 import { formatNumber, parseDecimal } from '../../shared/numbers';
@@ -14,6 +10,7 @@ import {
   STRENGTH_MAX_MG,
   STRENGTH_MAX_ML,
 } from '../../shared/schemas';
+import { createLiquidStrength, createSolidStrength } from '../dosing';
 
 const RANGES = {
   mg: { min: 1, max: STRENGTH_MAX_MG },

@@ -1,8 +1,5 @@
-import {
-  createLiquidStrength,
-  createSolidStrength,
-} from '../../features/dosing';
 import { createDose } from '../../testing/fixtures';
+import { createLiquidStrength, createSolidStrength } from '../dosing';
 import { changeProduct } from './doseDraft';
 
 const WEAK_SYRUP = createLiquidStrength(120, 5);

@@ -1,4 +1,4 @@
-import { createLiquidStrength } from '../../features/dosing';
+import { createLiquidStrength } from '../dosing';
 import { parseAmount, stepQuantity } from './doseAmount';
 
 const SYRUP = createLiquidStrength(120, 5);

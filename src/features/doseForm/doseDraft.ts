@@ -1,8 +1,12 @@
 import {
-  getDeliveredMg,
-  getDoseLimits,
-  isSameStrength,
-} from '../../features/dosing';
+  type DoseEntry,
+  type DoseLimits,
+  type Drug,
+  type Strength,
+  strengthSchema,
+} from '../../shared/schemas';
+import { getDeliveredMg, getDoseLimits, isSameStrength } from '../dosing';
+import type { EntryDraft } from '../entryForm';
 import {
   type DoseInput,
   type RootState,
@@ -10,15 +14,7 @@ import {
   selectPreselectedProduct,
   selectProducts,
   selectProfileById,
-} from '../../features/store';
-import {
-  type DoseEntry,
-  type DoseLimits,
-  type Drug,
-  type Strength,
-  strengthSchema,
-} from '../../shared/schemas';
-import type { EntryDraft } from '../entry/entryDraft';
+} from '../store';
 import {
   convertMgToQuantity,
   type DoseAmount,

@@ -1,5 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { getLocalDate, toTimestamp } from '../../shared/datetime';
+import type { DoseEntry, Drug } from '../../shared/schemas';
 import {
   assessDose,
   assessStoredDose,
@@ -7,7 +9,8 @@ import {
   DOSE_WINDOW_MS,
   type DoseAssessment,
   type DoseStatus,
-} from '../../features/dosing';
+} from '../dosing';
+import type { EntryContext } from '../entryForm';
 import {
   type RootState,
   selectDeviceLocale,
@@ -15,10 +18,7 @@ import {
   selectNowMs,
   selectProfileById,
   selectRecentDoses,
-} from '../../features/store';
-import { getLocalDate, toTimestamp } from '../../shared/datetime';
-import type { DoseEntry, Drug } from '../../shared/schemas';
-import type { EntryContext } from '../entry/entryDraft';
+} from '../store';
 import { type AmountResult, parseAmount } from './doseAmount';
 import type { DoseDraft, DoseSheetRequest } from './doseDraft';
 

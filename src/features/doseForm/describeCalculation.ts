@@ -1,12 +1,12 @@
+import { formatMg, formatWeight } from '../../shared/format';
+import { i18n } from '../../shared/i18n';
+import type { Strength } from '../../shared/schemas';
 import {
   DRUG_RULES,
   getDeliveredMg,
   getQuantityForMg,
   hasAdultLimits,
-} from '../../features/dosing';
-import { formatMg, formatWeight } from '../../shared/format';
-import { i18n } from '../../shared/i18n';
-import type { Strength } from '../../shared/schemas';
+} from '../dosing';
 import type { DoseReview } from './doseReview';
 
 function getCalculationKind(

@@ -1,8 +1,3 @@
-import {
-  getDeliveredMg,
-  getQuantityForMg,
-  getQuantityStep,
-} from '../../features/dosing';
 import { formatMg } from '../../shared/format';
 import { i18n } from '../../shared/i18n';
 import {
@@ -11,6 +6,7 @@ import {
   roundToDecimals,
 } from '../../shared/numbers';
 import { DOSE_RANGE_MG, type Strength } from '../../shared/schemas';
+import { getDeliveredMg, getQuantityForMg, getQuantityStep } from '../dosing';
 
 const MG_DECIMAL_COUNT = 2;
 const QUANTITY_DECIMAL_COUNT = 3;

@@ -1,0 +1,5 @@
+export * from './describeCalculation';
+export * from './describeViolations';
+export * from './doseAmount';
+export * from './doseDraft';
+export * from './doseReview';

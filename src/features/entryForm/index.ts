@@ -1,0 +1,2 @@
+export * from './entryDraft';
+export * from './findNoteError';
