@@ -193,7 +193,7 @@ test('check 11: the PDF of a completed episode has its chart, table and flags', 
   await logTemperature(page, '38.5');
   await press(page, 'End episode');
   const { tab, pdf } = await printCompletedEpisode(page);
-  await expect(tab.getByRole('img')).toBeVisible();
+  await expect(getControl(tab, 'Temperature chart', 'img')).toBeVisible();
   expect(pdf.text).toMatch(/Too early.*All entries.*10:00.*240 mg/i);
 });
 
