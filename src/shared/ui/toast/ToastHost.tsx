@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
@@ -17,7 +17,8 @@ import { Touchable } from '../controls/Touchable';
 import { Icon } from '../Icon';
 import { Row } from '../layout/Row';
 import { Text } from '../Text';
-import { type ToastRecord, useToastRecords, useToasts } from './ToastProvider';
+import { useToasts, useToastSlots } from './ToastProvider';
+import type { ToastRecord } from './toastSlots';
 
 const ENTERING_ANIMATION = FadeInDown.duration(durations.normal);
 const EXITING_ANIMATION = FadeOut.duration(durations.fast);
@@ -72,9 +73,22 @@ function Toast({ id, message, isError, onUndo }: ToastRecord): ReactElement {
   );
 }
 
+/** An empty slot keeps the height of the toast that left it. */
+function ToastSlot({ toast }: { toast: ToastRecord | null }): ReactElement {
+  const styles = useStyles();
+  const [height, setHeight] = useState(0);
+  return (
+    <View
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+      style={[styles.slot, !toast && { height }]}
+    >
+      {toast && <Toast key={toast.id} {...toast} />}
+    </View>
+  );
+}
+
 type Props = { bottomOffset: number };
 
-/** The newest toast is on top, so that an Undo button does not move when another toast arrives. */
 export function ToastHost({ bottomOffset }: Props): ReactElement {
   const styles = useStyles();
   const { setToastInset } = useToasts();
@@ -83,8 +97,8 @@ export function ToastHost({ bottomOffset }: Props): ReactElement {
       onLayout={event => setToastInset(event.nativeEvent.layout.height)}
       style={[styles.host, { bottom: bottomOffset }]}
     >
-      {useToastRecords().map(record => (
-        <Toast key={record.id} {...record} />
+      {useToastSlots().map((toast, index) => (
+        <ToastSlot key={index} toast={toast} />
       ))}
     </View>
   );
@@ -98,6 +112,7 @@ const useStyles = createStyles(({ colors }) => ({
     flexDirection: 'column-reverse',
     pointerEvents: 'box-none',
   },
+  slot: { pointerEvents: 'box-none' },
   toast: {
     marginBottom: spacing.sm,
     borderRadius: radii.control,

@@ -6,18 +6,15 @@ import {
   useState,
 } from 'react';
 
+import { i18n } from '../../i18n';
 import { createRequiredContext } from '../../react/createRequiredContext';
 import { announceMessage } from '../announce';
-import { i18n } from '../../i18n';
-
-export type ToastRequest = {
-  message: string;
-  isError?: boolean;
-  /** Adds an Undo button. */
-  onUndo?: () => void;
-};
-
-export type ToastRecord = ToastRequest & { id: number };
+import {
+  addToast,
+  removeToasts,
+  type ToastRequest,
+  type ToastSlots,
+} from './toastSlots';
 
 type ToastControls = {
   showToast(request: ToastRequest): void;
@@ -29,17 +26,17 @@ type ToastControls = {
 
 const [ToastControlsContext, useToasts] =
   createRequiredContext<ToastControls>('ToastProvider');
-const [ToastRecordsContext, useToastRecords] =
-  createRequiredContext<ToastRecord[]>('ToastProvider');
+const [ToastSlotsContext, useToastSlots] =
+  createRequiredContext<ToastSlots>('ToastProvider');
 const [ToastInsetContext, useToastInset] =
   createRequiredContext<number>('ToastProvider');
-export { useToastInset, useToastRecords, useToasts };
+export { useToastInset, useToastSlots, useToasts };
 
 type Props = { children: ReactNode };
 
 /** Holds the toasts. Each keeps its own timeout, so two quick deletions can both be undone. */
 export function ToastProvider({ children }: Props): ReactElement {
-  const [records, setRecords] = useState<ToastRecord[]>([]);
+  const [slots, setSlots] = useState<ToastSlots>([]);
   const [toastInset, setToastInset] = useState(0);
   const nextIdRef = useRef(0);
 
@@ -51,15 +48,14 @@ export function ToastProvider({ children }: Props): ReactElement {
         announceMessage(
           onUndo ? i18n.t('undoAvailable', { message }) : message,
         );
-        setRecords(current => [
-          ...current.filter(toast => toast.onUndo),
-          record,
-        ]);
+        setSlots(current => addToast(current, record));
       },
       dismissToast: id =>
-        setRecords(current => current.filter(toast => toast.id !== id)),
+        setSlots(current => removeToasts(current, toast => toast.id === id)),
       dismissUndoToasts: () =>
-        setRecords(current => current.filter(toast => !toast.onUndo)),
+        setSlots(current =>
+          removeToasts(current, toast => toast.onUndo !== undefined),
+        ),
       setToastInset,
     }),
     [],
@@ -67,9 +63,9 @@ export function ToastProvider({ children }: Props): ReactElement {
 
   return (
     <ToastControlsContext value={controls}>
-      <ToastRecordsContext value={records}>
+      <ToastSlotsContext value={slots}>
         <ToastInsetContext value={toastInset}>{children}</ToastInsetContext>
-      </ToastRecordsContext>
+      </ToastSlotsContext>
     </ToastControlsContext>
   );
 }
