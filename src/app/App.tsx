@@ -7,6 +7,7 @@ import { Provider as StoreProvider } from 'react-redux';
 
 import { createPersistence, PersistenceContext } from '../features/persistence';
 import { createAppStore } from '../features/store';
+import { scheduleAfterFrame } from '../shared/async';
 import { i18n } from '../shared/i18n';
 import { type Services, ServicesContext } from '../shared/services';
 import { AppContent } from './AppContent';
@@ -14,7 +15,6 @@ import { AppThemeProvider } from './AppThemeProvider';
 import { ErrorBoundary } from './ErrorBoundary';
 import { Lifecycle } from './Lifecycle';
 import { RemindersProvider } from './RemindersProvider';
-import { scheduleAfterFrame } from './scheduleAfterFrame';
 
 type Props = {
   services: Services;

@@ -9,8 +9,8 @@ import { AppState } from 'react-native';
 
 import { createReconciler, RemindersContext } from '../features/reminders';
 import { useAppStore } from '../features/store';
+import { scheduleAfterFrame } from '../shared/async';
 import { useServices } from '../shared/services';
-import { scheduleAfterFrame } from './scheduleAfterFrame';
 
 type Props = { children: ReactNode };
 

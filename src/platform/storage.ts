@@ -1,7 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
+import { createSerialQueue } from '../shared/async';
 import type { KeyValueStorage } from '../shared/services';
-import { createSerialQueue } from './serialQueue';
 
 const DATABASE_NAME = 'feverDoseTracker';
 

@@ -1,3 +1,4 @@
+import { createSerialQueue } from '../../shared/async';
 import type { FileSystem } from '../../shared/services';
 import { dataLossNoticeDismissed } from '../store';
 import {
@@ -33,17 +34,11 @@ export type Persistence = {
 export function createPersistence(options: Options): Persistence {
   const { store, fileSystem, scheduleAfterFrame } = options;
   const storageSync = createStorageSync(options);
-  let queueTail: Promise<unknown> = Promise.resolve();
+  // Storage calls can overtake each other on Android.
+  const enqueue = createSerialQueue();
   let observedState = store.getState();
   let isFlushScheduled = false;
   let unsubscribe: (() => void) | undefined;
-
-  /** Runs one operation at a time, since storage calls can overtake each other on Android. */
-  function enqueue<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = queueTail.then(operation);
-    queueTail = result.catch(() => {});
-    return result;
-  }
 
   function flush(): Promise<void> {
     return enqueue(storageSync.synchronize);

@@ -2,8 +2,8 @@ import { moveFile } from '@dr.pogodin/react-native-fs';
 import { generatePDF } from 'react-native-html-to-pdf';
 import uuid from 'react-native-uuid';
 
+import { createSerialQueue } from '../../shared/async';
 import { PDF_MARGIN_POINTS, type PdfGenerator } from '../../shared/services';
-import { createSerialQueue } from '../serialQueue';
 import { prepareExportPath } from './exportDirectory';
 
 /** Above the library's own 30 s timeout on Android, which frees its converter. iOS has none. */

@@ -4,8 +4,8 @@ import notifee, {
 } from '@notifee/react-native';
 import { AppState, Linking, Platform } from 'react-native';
 
+import { createSerialQueue } from '../../shared/async';
 import type { Reminder, ReminderScheduler } from '../../shared/services';
-import { createSerialQueue } from '../serialQueue';
 import { CHANNEL_ID, parseReminder } from './notification';
 import { registerPressHandlers } from './presses';
 import { createTrigger } from './trigger';

@@ -17,6 +17,7 @@ import {
   selectCollections,
   useAppStore,
 } from '../../features/store';
+import { waitForFrame } from '../../shared/async';
 import { useServices } from '../../shared/services';
 import { useSheets, useToasts } from '../../shared/ui';
 import { ImportErrorSheet } from './ImportErrorSheet';
@@ -24,7 +25,6 @@ import { ImportPreviewSheet } from './ImportPreviewSheet';
 import type { ImportStage } from './ImportProgress';
 import { MatchSheet } from './MatchSheet';
 import { NothingNewSheet } from './NothingNewSheet';
-import { waitForFrame } from './waitForFrame';
 
 type BackupImport = {
   /** `null` while no work is in progress. */

@@ -1,9 +1,9 @@
 import { useCallback, useRef } from 'react';
 
+import { waitForFrame } from '../../shared/async';
 import { i18n } from '../../shared/i18n';
 import { useServices } from '../../shared/services';
 import { useToasts } from '../../shared/ui';
-import { waitForFrame } from './waitForFrame';
 
 type JsonFile = { fileName: string; text: string };
 

@@ -1,6 +1,4 @@
-export type SerialQueue = <Result>(
-  task: () => Promise<Result>,
-) => Promise<Result>;
+type SerialQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Starts each task once the previous one has settled. A rejection reaches only its own caller. */
 export function createSerialQueue(): SerialQueue {
