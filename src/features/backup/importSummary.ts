@@ -1,12 +1,8 @@
+import { indexById } from '../../shared/collections';
 import { DAY_MS, getLocalDate, toTimestamp } from '../../shared/datetime';
 import type { Episode } from '../../shared/schemas';
 import { findWorstSeverity } from '../dosing';
-import {
-  type CollectionsIndex,
-  type DeviceState,
-  getOwnerId,
-  indexById,
-} from '../store';
+import { type CollectionsIndex, type DeviceState, getOwnerId } from '../store';
 import {
   type CountName,
   createPersonChanges,

@@ -5,6 +5,7 @@ import {
   type CollectionsIndex,
   type Entry,
   getOwnerId,
+  isDose,
   serializeEntryContent,
 } from '../store';
 import { incrementCount, type PersonChanges } from './personChanges';
@@ -38,8 +39,8 @@ export function recordEntryChanges(
 
   function recordAddedEntry(entry: Entry): void {
     const owner = getOwnerChanges(after, entry);
-    incrementCount(owner, 'mg' in entry ? 'addedDoses' : 'addedTemperatures');
-    if ('mg' in entry && entry.givenAt > windowStart) {
+    incrementCount(owner, isDose(entry) ? 'addedDoses' : 'addedTemperatures');
+    if (isDose(entry) && entry.givenAt > windowStart) {
       const isLikelyDuplicate = (
         knownDosesByOwnerId.get(owner.profile.id) ?? []
       ).some(known => isLikelySameDose(known, entry));
@@ -61,8 +62,8 @@ export function recordEntryChanges(
       incrementCount(changes, 'editedEntries'),
     );
     const isRecentDose =
-      'mg' in entry &&
-      'mg' in previous &&
+      isDose(entry) &&
+      isDose(previous) &&
       (entry.givenAt > windowStart || previous.givenAt > windowStart);
     if (isRecentDose && owner === previousOwner) {
       owner.recentDoses.push({ kind: 'edited', dose: entry, previous });

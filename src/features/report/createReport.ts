@@ -5,9 +5,14 @@ import type {
   Profile,
   TemperatureEntry,
 } from '../../shared/schemas';
-import { findEntriesRange, type TimeRange } from '../chart';
+import { findEntriesRange } from '../chart';
 import { DOSE_WINDOW_MS } from '../dosing';
-import type { RecordsState } from '../store';
+import {
+  type Entry,
+  getEntriesBetween,
+  getEntryTimeMs,
+  type RecordsState,
+} from '../store';
 import { findPeakTemperature } from '../temperature';
 import { selectChartEntries } from './chartEntries';
 import { createDays, sumDrugDoses } from './days';
@@ -30,29 +35,8 @@ export type ReportRequest = ReportFormat & {
   period: ReportPeriod;
 };
 
-const getGivenAtMs = (dose: DoseEntry): number => Date.parse(dose.givenAt);
-const getTakenAtMs = (temperature: TemperatureEntry): number =>
-  Date.parse(temperature.takenAt);
-
-/** Oldest first. Each group is sorted, so one that lies outside the range is skipped unread. */
-function collectEntries<Entry>(
-  groups: Entry[][],
-  getAtMs: (entry: Entry) => number,
-  { fromMs, toMs }: TimeRange,
-): Entry[] {
-  const overlapsRange = (first?: Entry, last?: Entry): boolean =>
-    first !== undefined &&
-    last !== undefined &&
-    getAtMs(last) >= fromMs &&
-    getAtMs(first) <= toMs;
-  return groups
-    .filter(group => overlapsRange(group[0], group.at(-1)))
-    .flatMap(group => group.filter(entry => overlapsRange(entry, entry)))
-    .sort((left, right) => getAtMs(left) - getAtMs(right));
-}
-
 /** Oldest first. Within one minute a reading precedes a dose. */
-function mergeEntries(
+function createReportEntries(
   temperatures: TemperatureEntry[],
   doses: DoseEntry[],
   flaggedDoses: FlaggedDose[],
@@ -63,12 +47,12 @@ function mergeEntries(
   return [
     ...temperatures.map((temperature): ReportEntry => ({
       kind: 'temperature',
-      atMs: getTakenAtMs(temperature),
+      atMs: getEntryTimeMs(temperature),
       temperature,
     })),
     ...doses.map((dose): ReportEntry => ({
       kind: 'dose',
-      atMs: getGivenAtMs(dose),
+      atMs: getEntryTimeMs(dose),
       dose,
       assessment: assessmentByDose.get(dose) ?? null,
     })),
@@ -84,37 +68,30 @@ export function createReport({
   const range = getTimeRange(period, locale.timeZone);
   const episodeIds = records.episodeIdsByProfileId[profile.id] ?? [];
 
-  const collectPeriodEntries = <Entry>(
-    entriesByEpisodeId: Record<string, Entry[]>,
-    getAtMs: (entry: Entry) => number,
-  ): Entry[] =>
+  const collectPeriodEntries = <E extends Entry>(
+    entriesByEpisodeId: Record<string, E[]>,
+  ): E[] =>
     period.kind === 'episode'
       ? (entriesByEpisodeId[period.episode.id] ?? [])
-      : collectEntries(
+      : getEntriesBetween(
           episodeIds.map(id => entriesByEpisodeId[id] ?? []),
-          getAtMs,
-          range,
+          range.fromMs,
+          range.toMs,
         );
-  const doses = collectPeriodEntries(records.dosesByEpisodeId, getGivenAtMs);
-  const temperatures = collectPeriodEntries(
-    records.temperaturesByEpisodeId,
-    getTakenAtMs,
-  );
+  const doses = collectPeriodEntries(records.dosesByEpisodeId);
+  const temperatures = collectPeriodEntries(records.temperaturesByEpisodeId);
   const entriesRange = findEntriesRange({ temperatures, doses });
   if (!entriesRange) {
     return null;
   }
 
-  const profileDoses = collectEntries(
+  const profileDoses = getEntriesBetween(
     episodeIds.map(id => records.dosesByEpisodeId[id] ?? []),
-    getGivenAtMs,
-    {
-      fromMs: range.fromMs - CONTEXT_MARGIN_MS,
-      toMs: range.toMs + CONTEXT_MARGIN_MS,
-    },
+    range.fromMs - CONTEXT_MARGIN_MS,
+    range.toMs + CONTEXT_MARGIN_MS,
   );
   const flaggedDoses = assessFlaggedDoses(doses, profileDoses);
-  const entries = mergeEntries(temperatures, doses, flaggedDoses);
+  const entries = createReportEntries(temperatures, doses, flaggedDoses);
   const days = createDays(entries, profileDoses, locale.timeZone);
   const totalledDoseCount = days.reduce(
     (count, { totals }) =>
@@ -122,10 +99,11 @@ export function createReport({
     0,
   );
   // A doctor needs the last dose even if another episode holds it.
-  const countingDoses = collectEntries([profileDoses], getGivenAtMs, {
-    fromMs: range.fromMs - DOSE_WINDOW_MS,
-    toMs: range.toMs,
-  });
+  const countingDoses = getEntriesBetween(
+    [profileDoses],
+    range.fromMs - DOSE_WINDOW_MS,
+    range.toMs,
+  );
   const findLastDose = (drug: Drug): DoseEntry | null =>
     countingDoses.filter(dose => dose.drug === drug).at(-1) ?? null;
 

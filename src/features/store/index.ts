@@ -16,6 +16,11 @@ export * from './createAppStore';
 export * from './hooks';
 export * from './merge';
 export { buildRecordsState, flattenRecords } from './records/collections';
+export {
+  getEntriesBetween,
+  getEntryTimeMs,
+  isDose,
+} from './records/entryTimes';
 export * from './selectors/appSelectors';
 export * from './selectors/doseSelectors';
 export * from './selectors/recordSelectors';

@@ -1,1 +1,3 @@
+export * from './compare';
 export * from './groupBy';
+export * from './indexById';

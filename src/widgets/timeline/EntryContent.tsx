@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { type Entry, isDose } from '../../features/store';
 import { createStyles, spacing, useTheme } from '../../shared/theme';
 import { DrugBadge, Fill, IconBadge, Row, Tag, Text } from '../../shared/ui';
 import type { EntryDescription } from './describeEntry';
-import { type Entry, isDose } from './listItems';
 
 const BADGE_SIZE = 36;
 

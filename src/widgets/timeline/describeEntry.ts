@@ -1,3 +1,4 @@
+import { type Entry, isDose } from '../../features/store';
 import {
   formatTemperature,
   getTemperatureBand,
@@ -7,7 +8,6 @@ import { i18n } from '../../shared/i18n';
 import type { Settings } from '../../shared/schemas';
 import type { ToneName } from '../../shared/theme';
 import { TONE_BY_BAND } from '../common/temperatureBands';
-import { type Entry, isDose } from './listItems';
 
 export type EntryDescription = {
   title: string;

@@ -1,8 +1,6 @@
 import type { ChartEntries } from '../../features/chart';
+import { type Entry, getEntryTimeMs, isDose } from '../../features/store';
 import { getLocalDate, getStartOfDayMs } from '../../shared/datetime';
-import type { DoseEntry, TemperatureEntry } from '../../shared/schemas';
-
-export type Entry = DoseEntry | TemperatureEntry;
 
 export type DayItem = { type: 'day'; key: string; localDate: string };
 
@@ -17,10 +15,6 @@ export type EntryItem = {
 
 export type ListItem = DayItem | EntryItem;
 
-export function isDose(entry: Entry): entry is DoseEntry {
-  return 'drug' in entry;
-}
-
 /** Newest first, with a heading before each local day. A dose is listed above a reading of the same minute. */
 export function createListItems(
   { temperatures, doses }: ChartEntries,
@@ -29,7 +23,7 @@ export function createListItems(
   const timedEntries = [...temperatures, ...doses]
     .map(entry => ({
       entry,
-      epochMs: Date.parse(isDose(entry) ? entry.givenAt : entry.takenAt),
+      epochMs: getEntryTimeMs(entry),
     }))
     .reverse()
     .sort((left, right) => right.epochMs - left.epochMs);

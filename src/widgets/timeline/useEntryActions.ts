@@ -6,12 +6,14 @@ import { useReducedMotion } from 'react-native-reanimated';
 import {
   deleteDose,
   deleteTemperature,
+  type Entry,
+  isDose,
   useAppDispatch,
 } from '../../features/store';
 import { durations } from '../../shared/theme';
 import { useUndoToast } from '../common/useUndoToast';
 import { useEntrySheets } from '../entry/useEntrySheets';
-import { type Entry, isDose, type ListItem } from './listItems';
+import type { ListItem } from './listItems';
 
 export type EntryActions = {
   editEntry(entry: Entry): void;

@@ -1,4 +1,4 @@
-import { groupBy } from '../../../shared/collections';
+import { groupBy, indexById } from '../../../shared/collections';
 import type { Collections, Episode, Profile } from '../../../shared/schemas';
 import type { Entry } from '../types';
 
@@ -8,12 +8,6 @@ export type CollectionsIndex = Collections & {
   entriesById: Map<string, Entry>;
   entriesByEpisodeId: Map<string, Entry[]>;
 };
-
-export function indexById<Item extends { id: string }>(
-  items: Item[],
-): Map<string, Item> {
-  return new Map(items.map(item => [item.id, item]));
-}
 
 export function indexCollections(collections: Collections): CollectionsIndex {
   const entries = [...collections.doses, ...collections.temperatures];

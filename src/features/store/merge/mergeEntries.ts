@@ -1,6 +1,6 @@
-import { compareKeys, getEntryTime } from '../records/queries';
+import { compareKeys, indexById } from '../../../shared/collections';
+import { getEntryTime, isDose } from '../records/entryTimes';
 import type { Entry } from '../types';
-import { indexById } from './collectionsIndex';
 
 /** Serializes the fields that a user edits. A merge changes the others without changing `updatedAt`. */
 export function serializeEntryContent(entry: Entry): string {
@@ -19,7 +19,7 @@ function getVersionKeys(entry: Entry, owner: Owner): (string | number)[] {
   return [
     entry.updatedAt,
     getEntryTime(entry),
-    'mg' in entry ? entry.mg : 0,
+    isDose(entry) ? entry.mg : 0,
     owner.personKey,
     serializeEntryContent(entry),
   ];

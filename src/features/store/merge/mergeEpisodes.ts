@@ -1,9 +1,10 @@
 import { groupBy } from '../../../shared/collections';
 import type { Episode } from '../../../shared/schemas';
+import { compareEntries, getEntryTime } from '../records/entryTimes';
 import { joinNotes } from '../records/episodes';
-import { compareEntries, getEntryTime, isActive } from '../records/queries';
+import { isActive } from '../records/queries';
 import type { Entry } from '../types';
-import { type CollectionsIndex } from './collectionsIndex';
+import type { CollectionsIndex } from './collectionsIndex';
 
 export type MergedEpisodes = {
   episodesById: Map<string, Episode>;

@@ -1,6 +1,6 @@
+import { indexById } from '../../../shared/collections';
 import type { Product } from '../../../shared/schemas';
 import { isSameStrength } from '../../dosing';
-import { indexById } from './collectionsIndex';
 
 function isEquivalent(left: Product, right: Product): boolean {
   return (

@@ -1,6 +1,6 @@
+import { compareKeys, indexById } from '../../../shared/collections';
 import { BADGE_COUNT, DRUGS, type Profile } from '../../../shared/schemas';
-import { compareKeys, findLeastUsedBadgeIndex } from '../records/queries';
-import { indexById } from './collectionsIndex';
+import { findLeastUsedBadgeIndex } from '../records/queries';
 
 /** The `isAdultOverride` values, from the lowest limits to the highest. */
 const OVERRIDES_BY_STRICTNESS = [false, null, true];

@@ -2,9 +2,10 @@ import { createNextState, freeze } from '@reduxjs/toolkit';
 
 import type { Collections, DoseEntry, Product } from '../../../shared/schemas';
 import type { Entry, EntryGroups, RecordsState } from '../types';
+import { compareEntries } from './entryTimes';
 import { addEpisode, encloseEntries, mergeActiveEpisodes } from './episodes';
 import { refreshFlags } from './flags';
-import { compareEntries, getProfileEpisodes, isActive } from './queries';
+import { getProfileEpisodes, isActive } from './queries';
 import { createEmptyRecords } from './recordsReducer';
 
 function assertUniqueIds(collections: Collections): void {

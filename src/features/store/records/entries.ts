@@ -1,13 +1,9 @@
 import type { DoseChange, EntryChange } from '../actions';
 import type { Entry, EntryGroups, RecordsState } from '../types';
+import { compareEntries, getEntryTime } from './entryTimes';
 import { addEpisode, putEpisode, removeEpisode } from './episodes';
 import { refreshFlags } from './flags';
-import {
-  compareEntries,
-  findEntryTimeRange,
-  findProfile,
-  getEntryTime,
-} from './queries';
+import { findEntryTimeRange, findProfile } from './queries';
 
 function replaceEntry<E extends Entry>(
   groups: EntryGroups<E>,

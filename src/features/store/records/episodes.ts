@@ -1,15 +1,11 @@
 import { current } from '@reduxjs/toolkit';
 
+import { compareStrings } from '../../../shared/collections';
 import { type Episode, NOTE_MAX_LENGTH } from '../../../shared/schemas';
 import type { Entry, EntryGroups, RecordsState } from '../types';
+import { compareEntries } from './entryTimes';
 import { refreshFlags } from './flags';
-import {
-  compareEntries,
-  compareStrings,
-  findEntryTimeRange,
-  getProfileEpisodes,
-  isActive,
-} from './queries';
+import { findEntryTimeRange, getProfileEpisodes, isActive } from './queries';
 
 export function addEpisode(records: RecordsState, episode: Episode): void {
   records.episodesById[episode.id] = episode;

@@ -4,9 +4,8 @@ import { DAY_MS } from '../../../shared/datetime';
 import type { DoseEntry } from '../../../shared/schemas';
 import { findStoredFlagReasons } from '../../dosing';
 import type { RecordsState } from '../types';
-import { getDoseGroups, getDosesBetween } from './queries';
-
-const getGivenAtMs = (dose: DoseEntry): number => Date.parse(dose.givenAt);
+import { getEntriesBetween, getEntryTimeMs } from './entryTimes';
+import { getDoseGroups } from './queries';
 
 /** Returns the doses in [fromMs, toMs] whose flag is out of date, corrected. Linear in `sortedDoses`. */
 function findReflaggedDoses(
@@ -14,12 +13,12 @@ function findReflaggedDoses(
   fromMs: number,
   toMs: number,
 ): DoseEntry[] {
-  const timesMs = sortedDoses.map(getGivenAtMs);
+  const timesMs = sortedDoses.map(getEntryTimeMs);
   let startIndex = 0;
   let endIndex = 0;
 
   return sortedDoses.flatMap(dose => {
-    const givenAtMs = getGivenAtMs(dose);
+    const givenAtMs = getEntryTimeMs(dose);
     if (givenAtMs < fromMs || givenAtMs > toMs) {
       return [];
     }
@@ -47,13 +46,13 @@ export function refreshFlags(
   if (changedDoses.length === 0) {
     return;
   }
-  const timesMs = changedDoses.map(getGivenAtMs);
+  const timesMs = changedDoses.map(getEntryTimeMs);
   const fromMs = timesMs.reduce((a, b) => Math.min(a, b)) - DAY_MS;
   const toMs = timesMs.reduce((a, b) => Math.max(a, b)) + DAY_MS;
 
   // Reading through the draft would create a proxy for every episode.
   const records = current(draft);
-  const doses = getDosesBetween(
+  const doses = getEntriesBetween(
     getDoseGroups(records, profileId),
     fromMs - DAY_MS,
     toMs + DAY_MS,

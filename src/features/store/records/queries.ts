@@ -1,4 +1,3 @@
-import { toTimestamp } from '../../../shared/datetime';
 import {
   BADGE_COUNT,
   type DoseEntry,
@@ -7,31 +6,7 @@ import {
   type Profile,
 } from '../../../shared/schemas';
 import type { Entry, EntryGroups, RecordsState } from '../types';
-
-export function compareStrings(left: string, right: string): number {
-  return Number(left > right) - Number(left < right);
-}
-
-/** Compares two lists of equal length by their first differing item. */
-export function compareKeys(
-  left: (string | number)[],
-  right: (string | number)[],
-): number {
-  const index = left.findIndex((key, keyIndex) => key !== right[keyIndex]);
-  if (index === -1) {
-    return 0;
-  }
-  return left[index]! > right[index]! ? 1 : -1;
-}
-
-export function getEntryTime(entry: Entry): string {
-  return 'givenAt' in entry ? entry.givenAt : entry.takenAt;
-}
-
-/** Oldest first. Entries of the same minute keep their order, as the sort is stable. */
-export function compareEntries(left: Entry, right: Entry): number {
-  return compareStrings(getEntryTime(left), getEntryTime(right));
-}
+import { getEntryTime } from './entryTimes';
 
 export function findProfile(
   records: RecordsState,
@@ -95,26 +70,6 @@ export function getDoseGroups(
   return episodeIds
     .map(id => records.dosesByEpisodeId[id])
     .filter(group => group !== undefined);
-}
-
-/** Oldest first. Both bounds are inclusive and may be infinite. Only groups that overlap the range are read. */
-export function getDosesBetween(
-  doseGroups: DoseEntry[][],
-  fromMs: number,
-  toMs: number,
-): DoseEntry[] {
-  const from = fromMs === -Infinity ? undefined : toTimestamp(fromMs);
-  const to = toMs === Infinity ? undefined : toTimestamp(toMs);
-  const overlapsRange = (first?: DoseEntry, last?: DoseEntry): boolean =>
-    first !== undefined &&
-    last !== undefined &&
-    (from === undefined || last.givenAt >= from) &&
-    (to === undefined || first.givenAt <= to);
-
-  return doseGroups
-    .filter(group => overlapsRange(group[0], group.at(-1)))
-    .flatMap(group => group.filter(dose => overlapsRange(dose, dose)))
-    .sort(compareEntries);
 }
 
 export function findLastDose(

@@ -8,11 +8,8 @@ import {
   findPreselectedProduct,
   needsLimitsChoice,
 } from '../../dosing';
-import {
-  findLastDose,
-  getDoseGroups,
-  getDosesBetween,
-} from '../records/queries';
+import { getEntriesBetween } from '../records/entryTimes';
+import { findLastDose, getDoseGroups } from '../records/queries';
 import type { RootState } from '../types';
 import { selectLocalDate, selectNowMs, selectSettings } from './appSelectors';
 import { createKeyedSelector, createStableSelector } from './memoization';
@@ -37,7 +34,7 @@ export const selectDosesBetween = createKeyedSelector(
   (profileId: string, fromMs: number, toMs: number) =>
     createStableSelector(
       [state => selectDoseGroups(state, profileId)],
-      groups => getDosesBetween(groups, fromMs, toMs),
+      groups => getEntriesBetween(groups, fromMs, toMs),
     ),
   MAX_CACHED_RANGE_COUNT,
 );
@@ -46,7 +43,7 @@ export const selectDosesBetween = createKeyedSelector(
 export const selectRecentDoses = createKeyedSelector((profileId: string) =>
   createStableSelector(
     [state => selectDoseGroups(state, profileId), selectNowMs],
-    (groups, nowMs) => getDosesBetween(groups, nowMs - DAY_MS + 1, Infinity),
+    (groups, nowMs) => getEntriesBetween(groups, nowMs - DAY_MS + 1, Infinity),
   ),
 );
 

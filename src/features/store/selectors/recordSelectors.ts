@@ -1,19 +1,19 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import {
-  type DoseEntry,
-  type Drug,
-  type Episode,
-  type Profile,
-  type TemperatureEntry,
+import { compareStrings } from '../../../shared/collections';
+import type {
+  DoseEntry,
+  Drug,
+  Episode,
+  Profile,
+  TemperatureEntry,
 } from '../../../shared/schemas';
 import { findPeakTemperature } from '../../temperature';
 import { flattenRecords } from '../records/collections';
+import { getEntryTimeMs } from '../records/entryTimes';
 import {
-  compareStrings,
   findLeastUsedBadgeIndex,
   findProfile,
-  getEntryTime,
   getProfileEpisodes,
   isActive,
 } from '../records/queries';
@@ -111,7 +111,7 @@ export const selectEpisodeSummary = createSelector(
     const countDoses = (drug: Drug): number =>
       doses.filter(dose => dose.drug === drug).length;
     const lastTimesMs = [...doses.slice(-1), ...temperatures.slice(-1)].map(
-      entry => Date.parse(getEntryTime(entry)),
+      getEntryTimeMs,
     );
     return {
       peak: findPeakTemperature(temperatures),

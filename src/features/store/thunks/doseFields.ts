@@ -3,7 +3,8 @@ import { shallowEqual } from 'react-redux';
 import { DAY_MS, getLocalDate } from '../../../shared/datetime';
 import type { DoseEntry } from '../../../shared/schemas';
 import { getDoseLimits } from '../../dosing';
-import { getDoseGroups, getDosesBetween } from '../records/queries';
+import { getEntriesBetween } from '../records/entryTimes';
+import { getDoseGroups } from '../records/queries';
 import type { AppThunk, RootState } from '../types';
 import { createTimestamp } from './deviceThunks';
 import { findOwnerId } from './entryChanges';
@@ -68,7 +69,7 @@ export function createLoggedAt({
   givenAtMs,
 }: DoseInput): AppThunk<string> {
   return (dispatch, getState) => {
-    const nearbyDoses = getDosesBetween(
+    const nearbyDoses = getEntriesBetween(
       getDoseGroups(getState().records, profileId),
       givenAtMs - DAY_MS,
       givenAtMs + DAY_MS,

@@ -1,6 +1,7 @@
 import { type Episode, episodeSchema } from '../../../shared/schemas';
 import type { EntryChange, EpisodeBounds } from '../actions';
-import { findEntryTimeRange, getEntryTime, isActive } from '../records/queries';
+import { getEntryTime } from '../records/entryTimes';
+import { findEntryTimeRange, isActive } from '../records/queries';
 import {
   selectActiveEpisode,
   selectEpisodeById,

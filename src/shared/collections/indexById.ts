@@ -1,0 +1,5 @@
+export function indexById<Item extends { id: string }>(
+  items: Item[],
+): Map<string, Item> {
+  return new Map(items.map(item => [item.id, item]));
+}
