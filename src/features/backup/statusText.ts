@@ -4,6 +4,7 @@ import {
   findEpochsMs,
   formatDate,
   formatTime,
+  formatTimeZone,
   getLocalDate,
   getLocalDateTime,
 } from '../../shared/datetime';
@@ -21,8 +22,8 @@ import {
   selectAreEarlierDosesUnknown,
   selectDeviceLocale,
   selectDoseStatus,
-  selectEpisodeTemperatures,
   selectLastDose,
+  selectLatestTemperature,
   selectLocalDate,
   selectNowMs,
   selectProfiles,
@@ -104,7 +105,7 @@ function describeDrug(state: RootState, profileId: string, drug: Drug): string {
 
 function describeTemperature(state: RootState, profileId: string): string {
   const episode = selectActiveEpisode(state, profileId);
-  const latest = episode && selectEpisodeTemperatures(state, episode.id).at(-1);
+  const latest = selectLatestTemperature(state, profileId);
   if (!latest) {
     return i18n.t(
       episode ? 'backup:status.noTemperature' : 'backup:status.episodeEnded',
@@ -144,7 +145,7 @@ export function createStatusText(state: RootState): string | null {
   const heading = i18n.t('backup:status.heading', {
     time: formatTime(selectNowMs(state), locale),
     date: formatDate(selectLocalDate(state), 'weekdayMedium', locale),
-    timeZone: locale.timeZone.replace(/_/g, ' '),
+    timeZone: formatTimeZone(locale.timeZone),
   });
   return [
     heading,

@@ -1,4 +1,4 @@
-import { formatMg } from '../../shared/format';
+import { formatMg, QUANTITY_DECIMAL_COUNT } from '../../shared/format';
 import { i18n } from '../../shared/i18n';
 import {
   formatNumber,
@@ -9,7 +9,6 @@ import { DOSE_RANGE_MG, type Strength } from '../../shared/schemas';
 import { getDeliveredMg, getQuantityForMg, getQuantityStep } from '../dosing';
 
 const MG_DECIMAL_COUNT = 2;
-const QUANTITY_DECIMAL_COUNT = 3;
 const MG_STEPS = { fine: 10, coarse: 50 } as const;
 const COARSE_STEP_MIN_DOSE_MG = 400;
 

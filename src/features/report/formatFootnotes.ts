@@ -1,4 +1,8 @@
-import { getUtcOffsetMs, toTimestamp } from '../../shared/datetime';
+import {
+  formatTimeZone,
+  getUtcOffsetMs,
+  toTimestamp,
+} from '../../shared/datetime';
 import { i18n } from '../../shared/i18n';
 import { formatTemperature } from '../temperature';
 import type { Report } from './types';
@@ -17,7 +21,7 @@ export function formatConventions({ days, settings, locale }: Report): string {
     ),
   );
   return i18n.t('report:conventions', {
-    timeZone: locale.timeZone.replace(/_/g, ' '),
+    timeZone: formatTimeZone(locale.timeZone),
     offsets: Array.from(offsetsMs, formatUtcOffset).join(', '),
     unit: i18n.t(`format:temperatureUnit.${settings.tempUnit}`),
     threshold: formatTemperature(

@@ -1,4 +1,4 @@
-import { formatMg } from '../../shared/format';
+import { formatMg, QUANTITY_DECIMAL_COUNT } from '../../shared/format';
 import { i18n } from '../../shared/i18n';
 import { formatNumber, parseDecimal } from '../../shared/numbers';
 import {
@@ -42,7 +42,7 @@ export function toStrengthValues(product: Product): StrengthValues {
     product.form === 'liquid'
       ? {
           mg: formatNumber(product.mgPerMl * product.referenceMl),
-          ml: formatNumber(product.referenceMl, 3),
+          ml: formatNumber(product.referenceMl, QUANTITY_DECIMAL_COUNT),
         }
       : { mg: formatNumber(product.mgPerUnit), ml: '' };
   return { drug, form, label, ...amounts };

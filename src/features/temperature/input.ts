@@ -41,6 +41,10 @@ export type TemperatureResult =
   | { reading: EnteredReading; error: null }
   | { reading: null; error: TemperatureError };
 
+export function getOtherUnit(unit: TemperatureUnit): TemperatureUnit {
+  return unit === 'C' ? 'F' : 'C';
+}
+
 function isWithinRange(value: number, unit: TemperatureUnit): boolean {
   const { min, max } = TEMPERATURE_RANGES[unit];
   return value >= min && value <= max;
@@ -69,7 +73,7 @@ export function parseTemperature(
   if (isWithinRange(value, unit)) {
     return { reading: createReading(value, unit), error: null };
   }
-  if (isWithinRange(value, unit === 'C' ? 'F' : 'C')) {
+  if (isWithinRange(value, getOtherUnit(unit))) {
     return { reading: null, error: 'otherUnit' };
   }
   const error = value < TEMPERATURE_RANGES[unit].min ? 'tooLow' : 'tooHigh';

@@ -97,3 +97,8 @@ export function formatDateRange(
   const startStyle = isSameYear ? 'dayMonth' : 'medium';
   return `${formatDate(startDate, startStyle, locale)} – ${end}`;
 }
+
+/** "America/New York". */
+export function formatTimeZone(timeZone: string): string {
+  return timeZone.replace(/_/g, ' ');
+}

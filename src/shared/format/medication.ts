@@ -5,7 +5,7 @@ import type { DoseEntry, Drug, ProductForm, Strength } from '../schemas';
 const ACETAMINOPHEN_REGIONS = ['US', 'CA'];
 
 /** 75 mg of infant ibuprofen drops is 1.875 ml. */
-const QUANTITY_DECIMAL_COUNT = 3;
+export const QUANTITY_DECIMAL_COUNT = 3;
 
 /** The name for titles and labels, with "acetaminophen" where packs use that name. */
 export function formatDrugName(drug: Drug, region: string): string {

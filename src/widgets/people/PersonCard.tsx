@@ -4,11 +4,12 @@ import { Pressable, View } from 'react-native';
 
 import {
   selectActiveEpisode,
-  selectEpisodeTemperatures,
+  selectLatestTemperature,
   useAppSelector,
   useNowMs,
 } from '../../features/store';
 import { formatElapsedTime } from '../../shared/datetime';
+import { bindUnits } from '../../shared/format';
 import {
   DRUGS,
   type Profile,
@@ -26,7 +27,6 @@ import { useDayFormatter } from '../common/useDayFormatter';
 import { InactiveEpisodeNotice } from '../dashboard/InactiveEpisodeNotice';
 import { DrugPill } from '../medication/DrugPill';
 import { TemperatureShortcut } from './TemperatureShortcut';
-import { bindUnits } from '../../shared/format';
 
 function LastReadingText({ latest }: { latest: TemperatureEntry }): string {
   const { t } = useTranslation('people');
@@ -48,8 +48,8 @@ export const PersonCard = memo(function ProfileCard({
   const episode = useAppSelector(state =>
     selectActiveEpisode(state, profile.id),
   );
-  const latest = useAppSelector(
-    state => episode && selectEpisodeTemperatures(state, episode.id).at(-1),
+  const latest = useAppSelector(state =>
+    selectLatestTemperature(state, profile.id),
   );
   const openDashboard = (): void => onOpen(profile.id);
 

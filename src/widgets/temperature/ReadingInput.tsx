@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type {
-  TemperatureReading,
-  TemperatureResult,
+import {
+  getOtherUnit,
+  type TemperatureReading,
+  type TemperatureResult,
 } from '../../features/temperature';
 import { useTheme } from '../../shared/theme';
 import { Button } from '../../shared/ui';
@@ -13,7 +14,6 @@ import { PresetChips } from './PresetChips';
 import { ReadingAdvice } from './ReadingAdvice';
 import {
   describeReadingError,
-  getOtherUnit,
   type TemperatureDraft,
   typeKey,
 } from './temperatureDraft';

@@ -6,9 +6,7 @@ import {
   deleteTemperature,
   editTemperature,
   logTemperature,
-  type RootState,
-  selectActiveEpisode,
-  selectEpisodeTemperatures,
+  selectLatestTemperature,
   selectNowMs,
   selectProfileById,
   selectSettings,
@@ -33,14 +31,6 @@ export type TemperatureSheetRequest = {
 
 type Props = TemperatureSheetRequest & { onDone: () => void };
 
-function selectLastReading(
-  state: RootState,
-  profileId: string,
-): TemperatureEntry | undefined {
-  const episode = selectActiveEpisode(state, profileId);
-  return episode && selectEpisodeTemperatures(state, episode.id).at(-1);
-}
-
 export function TemperatureSheet({
   profileId,
   entry,
@@ -59,7 +49,7 @@ export function TemperatureSheet({
     selectProfileById(state, draft.profileId),
   );
   const lastReading = useAppSelector(
-    state => entry ?? selectLastReading(state, profileId),
+    state => entry ?? selectLatestTemperature(state, profileId),
   );
   if (!profile) {
     return null;

@@ -1,6 +1,7 @@
 import type { EntryDraft } from '../../features/entryForm';
 import {
   formatTemperatureValue,
+  getOtherUnit,
   parseTemperature,
   TEMPERATURE_RANGES,
   type TemperatureError,
@@ -51,10 +52,6 @@ export function parseDraftReading(
     return { reading: { celsius, enteredFahrenheit }, error: null };
   }
   return parseTemperature(text, unit);
-}
-
-export function getOtherUnit(unit: TemperatureUnit): TemperatureUnit {
-  return unit === 'C' ? 'F' : 'C';
 }
 
 export function describeReadingError(

@@ -105,6 +105,15 @@ export function selectEpisodeTemperatures(
   return state.records.temperaturesByEpisodeId[episodeId] ?? NO_ENTRIES;
 }
 
+/** The latest reading of the person's active episode. */
+export function selectLatestTemperature(
+  state: RootState,
+  profileId: string,
+): TemperatureEntry | undefined {
+  const episode = selectActiveEpisode(state, profileId);
+  return episode && selectEpisodeTemperatures(state, episode.id).at(-1);
+}
+
 export const selectEpisodeSummary = createSelector(
   [selectEpisodeDoses, selectEpisodeTemperatures],
   (doses, temperatures): EpisodeSummary => {
