@@ -16,12 +16,8 @@ export function createBrowserStorage(): MemoryStorage {
     );
   }
 
-  const writeMethods: Pick<
-    KeyValueStorage,
-    'setMany' | 'removeMany' | 'clear'
-  > = {
+  const writeMethods: Pick<KeyValueStorage, 'setMany' | 'clear'> = {
     setMany: entries => storage.setMany(entries).then(saveValues),
-    removeMany: keys => storage.removeMany(keys).then(saveValues),
     clear: () => storage.clear().then(saveValues),
   };
   return { ...storage, ...writeMethods };

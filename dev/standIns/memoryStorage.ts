@@ -37,10 +37,6 @@ export function createMemoryStorage(
       throwIfFaulty('failsWrites');
       Object.entries(entries).forEach(([key, value]) => values.set(key, value));
     },
-    async removeMany(keys) {
-      throwIfFaulty('failsWrites');
-      keys.forEach(key => values.delete(key));
-    },
     async clear() {
       throwIfFaulty('failsWrites');
       values.clear();

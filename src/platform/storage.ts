@@ -78,13 +78,6 @@ export function createStorage(): KeyValueStorage {
     await database.setMany(chunksByKey);
   }
 
-  async function removeValues(keys: string[]): Promise<void> {
-    const storedKeys = await getStoredKeys();
-    await database.removeMany(
-      keys.flatMap(key => findChunkKeys(key, storedKeys)),
-    );
-  }
-
   async function listKeys(): Promise<string[]> {
     const storedKeys = await database.getAllKeys();
     return storedKeys.filter(key => !key.includes(CHUNK_SEPARATOR));
@@ -93,7 +86,6 @@ export function createStorage(): KeyValueStorage {
   return {
     getMany: keys => enqueue(() => readValues(keys)),
     setMany: entries => enqueue(() => writeValues(entries)),
-    removeMany: keys => enqueue(() => removeValues(keys)),
     getAllKeys: () => enqueue(listKeys),
     clear: () => enqueue(() => database.clear()),
   };

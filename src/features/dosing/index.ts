@@ -1,9 +1,5 @@
 export { assessDose, findDoseViolations } from './assessment';
-export type {
-  DoseAssessment,
-  DoseAssessmentInput,
-  NearbyDose,
-} from './assessment';
+export type { DoseAssessment } from './assessment';
 export * from './limits';
 export * from './pickedTime';
 export * from './quantity';

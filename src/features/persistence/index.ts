@@ -1,4 +1,4 @@
 export * from './context';
 export * from './createPersistence';
-export { type Documents, serializeDocuments } from './documents';
+export { serializeDocuments } from './documents';
 export { migrateDocuments, SCHEMA_VERSION } from './migrations';

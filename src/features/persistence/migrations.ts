@@ -4,7 +4,7 @@ export type RawDocuments = Record<string, unknown>;
 export type Migration = (documents: RawDocuments) => RawDocuments;
 
 /** The migration at index `n` converts version `n + 1` to version `n + 2`. Append only. */
-export const MIGRATIONS: readonly Migration[] = [];
+const MIGRATIONS: readonly Migration[] = [];
 
 export const SCHEMA_VERSION = MIGRATIONS.length + 1;
 

@@ -21,7 +21,7 @@ import type { ProfileFields } from '../store';
 export const LIMITS_CHOICES = ['automatic', 'child', 'adult'] as const;
 export type LimitsChoice = (typeof LIMITS_CHOICES)[number];
 
-export const ADULT_OVERRIDE_BY_CHOICE = {
+const ADULT_OVERRIDE_BY_CHOICE = {
   automatic: null,
   child: false,
   adult: true,

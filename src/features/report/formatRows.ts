@@ -46,7 +46,7 @@ export function formatInstant(
   });
 }
 
-export function formatMgPerKg(mgPerKg: number): string {
+function formatMgPerKg(mgPerKg: number): string {
   return i18n.t('report:mgPerKg', { value: formatNumber(mgPerKg, 1) });
 }
 
@@ -92,7 +92,7 @@ function formatReasonDetail(
   }
 }
 
-export function formatReasons(flagged: FlaggedDose): ReasonText[] {
+function formatReasons(flagged: FlaggedDose): ReasonText[] {
   return flagged.assessment.reasons.map(reason => ({
     title: i18n.t(`format:flagReason.${reason}`),
     detail: formatReasonDetail(reason, flagged),

@@ -1,11 +1,4 @@
-export const TEMPERATURE_BANDS = [
-  'low',
-  'normal',
-  'fever',
-  'high',
-  'veryHigh',
-] as const;
-export type TemperatureBand = (typeof TEMPERATURE_BANDS)[number];
+export type TemperatureBand = 'low' | 'normal' | 'fever' | 'high' | 'veryHigh';
 
 /** Inclusive lower bounds. The `fever` band starts at the user's threshold. */
 export const NORMAL_BAND_MIN_CELSIUS = 35;

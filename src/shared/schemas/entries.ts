@@ -23,7 +23,7 @@ export const FLAG_REASONS = [
 export type FlagReason = (typeof FLAG_REASONS)[number];
 
 /** The limits of one drug for one person at one time. */
-export const doseLimitsSchema = z.object({
+const doseLimitsSchema = z.object({
   isContraindicated: z.boolean(),
   singleMaxMg: z.number().positive(),
   dailyMaxMg: z.number().positive(),

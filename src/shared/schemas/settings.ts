@@ -15,4 +15,3 @@ export const settingsSchema = z.object({
 export type Settings = z.infer<typeof settingsSchema>;
 export type TemperatureUnit = Settings['tempUnit'];
 export type WeightUnit = Settings['weightUnit'];
-export type ThemePreference = Settings['theme'];

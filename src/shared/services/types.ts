@@ -7,7 +7,6 @@ export type KeyValueStorage = {
   getMany(keys: string[]): Promise<Record<string, string | null>>;
   /** Atomic: either every entry is written or none is. */
   setMany(entries: Record<string, string>): Promise<void>;
-  removeMany(keys: string[]): Promise<void>;
   getAllKeys(): Promise<string[]>;
   clear(): Promise<void>;
 };
