@@ -1,5 +1,3 @@
-import { createMemoryStorage } from '../../dev/standIns/memoryStorage';
-import { createPersistence } from '../features/persistence';
 import {
   addProfile,
   createAppStore,
@@ -13,21 +11,9 @@ import {
   selectDosesBetween,
   type TemperatureInput,
 } from '../features/store';
-import { HOUR_MS, toTimestamp } from '../shared/datetime';
-import type { DoseEntry, Strength, TemperatureEntry } from '../shared/schemas';
+import type { DoseEntry, TemperatureEntry } from '../shared/schemas';
 import { LONDON_LOCALE } from './fixtures';
-
-const DAY_START_MS = Date.parse('2027-01-12T00:00:00Z');
-
-/** `hourCount` hours after midnight UTC on 12 January 2027. */
-export const getHourMs = (hourCount: number) =>
-  DAY_START_MS + hourCount * HOUR_MS;
-export const getHourTimestamp = (hourCount: number) =>
-  toTimestamp(getHourMs(hourCount));
-
-export function createLiquidStrength(mgPerMl: number): Strength {
-  return { form: 'liquid', mgPerMl, mgPerUnit: null, referenceMl: 5 };
-}
+import { getHourMs } from './hours';
 
 /** The input of an edit that changes nothing in `dose`. */
 export function toDoseInput(dose: DoseEntry, profileId: string): DoseInput {
@@ -134,42 +120,4 @@ export type StoreHarness = ReturnType<typeof createStoreHarness>;
 export function createHarnessWithChild() {
   const harness = createStoreHarness();
   return { ...harness, profileId: harness.addChild() };
-}
-
-/** One launch of the app on `storage`. Call it again with the same storage for a restart. */
-export async function launchWithStorage(
-  storage = createMemoryStorage(),
-  hourCount = 10,
-) {
-  const harness = createStoreHarness();
-  harness.setHour(hourCount);
-  const frameCallbacks: (() => void)[] = [];
-  const fileSystem = { deleteExportFiles: jest.fn(async () => {}) };
-  const persistence = createPersistence({
-    store: harness.store,
-    storage,
-    clock: harness.clock,
-    fileSystem,
-    scheduleAfterFrame: callback => frameCallbacks.push(callback),
-  });
-
-  /** Runs the scheduled callbacks and waits for the storage calls that are not blocked. */
-  async function renderFrame() {
-    frameCallbacks.splice(0).forEach(callback => callback());
-    await new Promise(resolve => setImmediate(resolve));
-  }
-
-  await persistence.load();
-  await renderFrame();
-  return { ...harness, storage, fileSystem, persistence, renderFrame };
-}
-
-/** Serializes each value of `documents`, valid or not, as storage holds it. */
-export function createStoredValues(documents: object) {
-  return Object.fromEntries(
-    Object.entries(documents).map(([key, value]) => [
-      key,
-      JSON.stringify(value),
-    ]),
-  );
 }

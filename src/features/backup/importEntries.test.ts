@@ -4,11 +4,10 @@ import {
   importText,
   sendFile,
 } from '../../testing/handover';
+import { getHourMs, getHourTimestamp } from '../../testing/hours';
 import {
   createHarnessWithChild,
   createStoreHarness,
-  getHourMs,
-  getHourTimestamp,
   toDoseInput,
 } from '../../testing/storeHarness';
 import { deleteDose, editDose, endEpisode, updateEpisodeNote } from '../store';

@@ -4,12 +4,12 @@ import {
   importText,
   sendFile,
 } from '../../testing/handover';
+import { getHourMs } from '../../testing/hours';
 import {
   createHarnessWithChild,
-  createLiquidStrength,
   createStoreHarness,
-  getHourMs,
 } from '../../testing/storeHarness';
+import { createLiquidStrength } from '../dosing';
 import {
   confirmWeight,
   saveProduct,
@@ -160,8 +160,8 @@ describe('a profile changed on both phones', () => {
 });
 
 describe('what belongs to this phone', () => {
-  const strength = createLiquidStrength(24);
-  const strongerStrength = createLiquidStrength(50);
+  const strength = createLiquidStrength(120, 5);
+  const strongerStrength = createLiquidStrength(250, 5);
   const getPreselected = (phone, profileId) =>
     selectPreselectedProduct(phone.getState(), profileId, 'paracetamol');
 
@@ -222,7 +222,9 @@ describe('an export', () => {
     const phone = createHarnessWithChild();
     const leoId = phone.addChild({ name: 'Leo' });
     const { dose } = phone.logDoseAt(leoId, 8);
-    phone.logDoseAt(phone.profileId, 9, { strength: createLiquidStrength(24) });
+    phone.logDoseAt(phone.profileId, 9, {
+      strength: createLiquidStrength(120, 5),
+    });
     phone.logTemperatureAt(phone.profileId, 9);
     expect(JSON.parse(exportText(phone, leoId))).toMatchObject({
       profiles: [{ name: 'Leo' }],

@@ -4,11 +4,8 @@ import {
   LONDON_LOCALE,
 } from '../../testing/fixtures';
 import { importText } from '../../testing/handover';
-import {
-  createStoreHarness,
-  getHourMs,
-  getHourTimestamp,
-} from '../../testing/storeHarness';
+import { getHourMs, getHourTimestamp } from '../../testing/hours';
+import { createStoreHarness } from '../../testing/storeHarness';
 import { selectDoseStatus } from '../store';
 import { parseBackup } from '.';
 import version1 from './fixtures/version1.json';

@@ -3,12 +3,9 @@ import uuid from 'react-native-uuid';
 
 import { DRUGS } from '../../shared/schemas';
 import { exportText, importText, sendFile } from '../../testing/handover';
-import {
-  createLiquidStrength,
-  createStoreHarness,
-  getHourMs,
-  toDoseInput,
-} from '../../testing/storeHarness';
+import { getHourMs } from '../../testing/hours';
+import { createStoreHarness, toDoseInput } from '../../testing/storeHarness';
+import { createLiquidStrength } from '../dosing';
 import {
   deleteDose,
   deleteEpisode,
@@ -31,7 +28,7 @@ const OPERATIONS = {
   logDose: ({ phone, profile, hourCount, index }) =>
     phone.logDoseAt(profile.id, hourCount, {
       drug: pickItem(DRUGS, index),
-      strength: createLiquidStrength(20 + (index % 3)),
+      strength: createLiquidStrength(100 + 5 * (index % 3), 5),
     }),
   logTemperature: ({ phone, profile, hourCount }) =>
     phone.logTemperatureAt(profile.id, hourCount),

@@ -1,8 +1,6 @@
-import {
-  createHarnessWithChild,
-  createLiquidStrength,
-  getHourMs,
-} from '../../testing/storeHarness';
+import { getHourMs } from '../../testing/hours';
+import { createHarnessWithChild } from '../../testing/storeHarness';
+import { createLiquidStrength } from '../dosing';
 import { endEpisode, storageLeftUnread, updateProfile } from '../store';
 import { createStatusText } from '.';
 
@@ -25,7 +23,7 @@ it('describes everyone who is unwell, with the weekday of each time', () => {
   phone.logTemperatureAt(phone.profileId, 22, 39.1);
   phone.logDoseAt(phone.profileId, 22, {
     ml: 10,
-    strength: createLiquidStrength(24),
+    strength: createLiquidStrength(120, 5),
   });
   expect(createStatusText(phone.getState())?.split('\n')).toEqual([
     'Fever status at 23:00 on Tue 12 Jan 2027 (Europe/London time)',

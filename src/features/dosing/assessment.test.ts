@@ -1,10 +1,6 @@
 import { HOUR_MS, toTimestamp } from '../../shared/datetime';
-import {
-  BASE_DATE,
-  createDosesAtHours,
-  getHourMs,
-} from '../../testing/doseTimes';
 import { createDose, createProfile } from '../../testing/fixtures';
+import { BASE_DATE, createDosesAtHours, getHourMs } from '../../testing/hours';
 import { assessDose } from '.';
 
 /** Assesses paracetamol for a 16 kg child: 240 mg a dose and 960 mg in 24 h. */

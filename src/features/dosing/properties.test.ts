@@ -9,7 +9,7 @@ import {
   truncateToMinute,
 } from '../../shared/datetime';
 import { DRUGS } from '../../shared/schemas';
-import { BASE_DATE, getHourMs } from '../../testing/doseTimes';
+import { BASE_DATE, getHourMs } from '../../testing/hours';
 import {
   calculateDoseStatus,
   createLiquidStrength,

@@ -1,15 +1,11 @@
 import { formatTime, MINUTE_MS, toTimestamp } from '../../shared/datetime';
 import {
-  BASE_DATE,
-  createDosesAtHours,
-  getHourMs,
-} from '../../testing/doseTimes';
-import {
   createDose,
   createProduct,
   createProfile,
   LONDON_LOCALE,
 } from '../../testing/fixtures';
+import { BASE_DATE, createDosesAtHours, getHourMs } from '../../testing/hours';
 import { calculateDoseStatus, createSolidStrength, resolvePickedTime } from '.';
 
 function getStatus(overrides) {

@@ -1,9 +1,9 @@
+import { createDose } from '../../testing/fixtures';
 import {
   createDosesAtHours,
   getHourMs,
   getHourTimestamp,
-} from '../../testing/doseTimes';
-import { createDose } from '../../testing/fixtures';
+} from '../../testing/hours';
 import { assessStoredDose, findStoredFlagReasons } from '.';
 
 function createLoggedDose(id, givenHour, loggedHour) {

@@ -1,7 +1,5 @@
-import {
-  createLiquidStrength,
-  launchWithStorage,
-} from '../../testing/storeHarness';
+import { launchWithStorage } from '../../testing/persistenceHarness';
+import { createLiquidStrength } from '../dosing';
 import {
   chooseReminder,
   selectAreEarlierDosesUnknown,
@@ -60,7 +58,7 @@ describe('writing', () => {
   it('restores everything after a restart', async () => {
     const app = await launchWithSavedChild();
     app.logDoseAt(app.profileId, 10, {
-      strength: createLiquidStrength(24),
+      strength: createLiquidStrength(120, 5),
       ml: 10,
     });
     app.dispatch(chooseReminder(app.profileId, 'paracetamol', true));

@@ -1,13 +1,13 @@
 import { createMemoryStorage } from '../../../dev/standIns/memoryStorage';
+import { getHourMs } from '../../testing/hours';
 import {
   createStoredValues,
-  getHourMs,
   launchWithStorage,
-} from '../../testing/storeHarness';
+} from '../../testing/persistenceHarness';
 import { selectDoseStatus, selectStorageNotice } from '../store';
 import { getDocuments } from './documents';
-import version1 from './fixtures/version1.json';
 import { migrateDocuments, SCHEMA_VERSION } from './migrations';
+import version1 from './fixtures/version1.json';
 
 const FIXTURES = [version1];
 

@@ -3,7 +3,7 @@ import { createEpisode } from '../../testing/fixtures';
 import {
   createStoredValues,
   launchWithStorage,
-} from '../../testing/storeHarness';
+} from '../../testing/persistenceHarness';
 import {
   selectAreEarlierDosesUnknown,
   selectStorageNotice,

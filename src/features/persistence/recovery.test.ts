@@ -1,9 +1,9 @@
 import { createMemoryStorage } from '../../../dev/standIns/memoryStorage';
+import { getHourMs } from '../../testing/hours';
 import {
   createStoredValues,
-  getHourMs,
   launchWithStorage,
-} from '../../testing/storeHarness';
+} from '../../testing/persistenceHarness';
 import {
   backupImported,
   buildRecordsState,

@@ -1,11 +1,7 @@
 import { createMemoryReminderScheduler } from '../../../dev/standIns/memoryReminderScheduler';
 import { HOUR_MS } from '../../shared/datetime';
-import {
-  createStoreHarness,
-  getHourMs,
-  getHourTimestamp,
-  toDoseInput,
-} from '../../testing/storeHarness';
+import { getHourMs, getHourTimestamp } from '../../testing/hours';
+import { createStoreHarness, toDoseInput } from '../../testing/storeHarness';
 import {
   allDataDeleted,
   chooseReminder,

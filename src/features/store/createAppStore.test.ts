@@ -1,8 +1,8 @@
 import { LONDON_LOCALE } from '../../testing/fixtures';
+import { getHourMs } from '../../testing/hours';
 import {
   createHarnessWithChild,
   createStoreHarness,
-  getHourMs,
 } from '../../testing/storeHarness';
 import {
   chooseReminder,

@@ -1,6 +1,6 @@
 import { i18n } from '../../shared/i18n';
-import { createDosesAtHours, getHourTimestamp } from '../../testing/doseTimes';
 import { createTemperature } from '../../testing/fixtures';
+import { createDosesAtHours, getHourTimestamp } from '../../testing/hours';
 import { getDurationAdvice, getReadingAdvice } from '.';
 
 describe('getReadingAdvice', () => {

@@ -1,5 +1,5 @@
-import { getHourTimestamp } from '../../testing/doseTimes';
 import { createTemperature } from '../../testing/fixtures';
+import { getHourTimestamp } from '../../testing/hours';
 import { createReading, findPeakTemperature, getTemperatureTrend } from '.';
 
 describe('getTemperatureTrend', () => {

@@ -4,7 +4,7 @@ import {
   createProfile,
   createTemperature,
 } from '../../../testing/fixtures';
-import { getHourTimestamp } from '../../../testing/storeHarness';
+import { getHourTimestamp } from '../../../testing/hours';
 import { buildRecordsState, flattenRecords } from './collections';
 
 function createCollections(overrides = {}) {

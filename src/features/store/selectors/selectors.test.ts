@@ -1,7 +1,5 @@
-import {
-  createHarnessWithChild,
-  getHourMs,
-} from '../../../testing/storeHarness';
+import { getHourMs } from '../../../testing/hours';
+import { createHarnessWithChild } from '../../../testing/storeHarness';
 import {
   deleteProfile,
   endEpisode,

@@ -1,9 +1,9 @@
 import { createProduct } from '../../../testing/fixtures';
 import {
   createHarnessWithChild,
-  createLiquidStrength,
   toDoseInput,
 } from '../../../testing/storeHarness';
+import { createLiquidStrength } from '../../dosing';
 import {
   backupImported,
   deleteDose,
@@ -15,8 +15,8 @@ import {
   selectProfileById,
 } from '..';
 
-const WEAK = createLiquidStrength(24);
-const STRONG = createLiquidStrength(50);
+const WEAK = createLiquidStrength(120, 5);
+const STRONG = createLiquidStrength(250, 5);
 
 function setUp() {
   const harness = createHarnessWithChild();
@@ -197,7 +197,7 @@ describe('saveProduct', () => {
 
   it('throws for an invalid strength', () => {
     const { dispatch } = setUp();
-    const strength = createLiquidStrength(0);
+    const strength = createLiquidStrength(0, 5);
     expect(() =>
       dispatch(saveProduct({ drug: 'paracetamol', label: '', strength })),
     ).toThrow();

@@ -1,8 +1,5 @@
-import {
-  createHarnessWithChild,
-  getHourMs,
-  getHourTimestamp,
-} from '../../../testing/storeHarness';
+import { getHourMs, getHourTimestamp } from '../../../testing/hours';
+import { createHarnessWithChild } from '../../../testing/storeHarness';
 import {
   deleteEpisode,
   endEpisode,

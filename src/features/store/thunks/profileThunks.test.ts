@@ -1,7 +1,7 @@
+import { getHourTimestamp } from '../../../testing/hours';
 import {
   createHarnessWithChild,
   createStoreHarness,
-  getHourTimestamp,
 } from '../../../testing/storeHarness';
 import {
   chooseReminder,

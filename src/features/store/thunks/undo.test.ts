@@ -1,7 +1,6 @@
+import { getHourMs, getHourTimestamp } from '../../../testing/hours';
 import {
   createHarnessWithChild,
-  getHourMs,
-  getHourTimestamp,
   toDoseInput,
 } from '../../../testing/storeHarness';
 import {

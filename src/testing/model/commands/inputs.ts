@@ -1,7 +1,7 @@
 // Values that a user could enter, concentrated at the boundaries of the rules.
+import { createLiquidStrength } from '../../../features/dosing';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../shared/datetime';
 import type { Strength } from '../../../shared/schemas';
-import { createLiquidStrength } from '../../storeHarness';
 import type { Random } from '../random';
 import type { ModelEntry, StepContext } from '../types';
 
@@ -16,7 +16,7 @@ export const EXCLUSIONS = [[], [], [], ['paracetamol'], ['ibuprofen']];
 const AGES_DAYS = [58, 89, 1500, 4381, 5000, 12_000];
 
 const STRENGTHS: Strength[] = [
-  ...[20, 24, 50, 100].map(createLiquidStrength),
+  ...[100, 120, 250, 500].map(mg => createLiquidStrength(mg, 5)),
   { form: 'tablet', mgPerMl: null, mgPerUnit: 200, referenceMl: null },
   { form: 'suppository', mgPerMl: null, mgPerUnit: 125, referenceMl: null },
 ];
