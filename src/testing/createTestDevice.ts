@@ -21,7 +21,7 @@ export function createTestDevice(
   locale: DeviceLocale,
 ) {
   const clock = { getNowMs: () => Date.now() };
-  const io = {
+  const deviceState = {
     locale,
     sharedFiles: [] as SharedFile[],
     sharedTexts: [] as string[],
@@ -30,10 +30,10 @@ export function createTestDevice(
     openDialog: null as OpenDialog | null,
   };
   const { files, faults, ...exportServices } = createMemoryExports({
-    onFileShared: file => io.sharedFiles.push(file),
-    onTextShared: text => io.sharedTexts.push(text),
+    onFileShared: file => deviceState.sharedFiles.push(file),
+    onTextShared: text => deviceState.sharedTexts.push(text),
     async pickFile() {
-      const file = io.pickedFile;
+      const file = deviceState.pickedFile;
       return (
         file && {
           size: file.size ?? file.text.length,
@@ -49,18 +49,18 @@ export function createTestDevice(
           presentation: 'dialog',
           openDialog: request =>
             new Promise(resolve => {
-              io.openDialog = { request, resolve };
+              deviceState.openDialog = { request, resolve };
             }),
         };
 
-  return Object.assign(io, {
+  return Object.assign(deviceState, {
     exportFiles: files,
     exportFaults: faults,
     services: {
       ...exportServices,
       storage: createMemoryStorage(storageValues),
       clock,
-      deviceLocale: { getLocale: () => io.locale },
+      deviceLocale: { getLocale: () => deviceState.locale },
       reminderScheduler: createMemoryReminderScheduler(clock),
       dateTimePicker,
       systemAppearance: { setColorScheme: jest.fn() },

@@ -61,7 +61,7 @@ function recordEpisodeChanges(
   }
 }
 
-/** A stored flag can land on this phone's own dose, which the preview does not list, so the changed doses are judged here. */
+/** A stored flag can land on this phone's own dose, which the preview does not list, so the changed doses are assessed here. */
 function recordSeverities(
   people: PersonChanges[],
   after: CollectionsIndex,
@@ -78,7 +78,7 @@ function recordSeverities(
       profile,
       localDate: getLocalDate(nowMs, locale.timeZone),
       doses,
-      judgedDoses: doses.filter(({ id }) =>
+      candidateDoses: doses.filter(({ id }) =>
         recentDoses.some(({ dose }) => dose.id === id),
       ),
     });

@@ -93,7 +93,7 @@ describe('resolvePickedTime', () => {
 });
 
 describe('a picker that opened at 23:30 on 12 January', () => {
-  function resolve(date, time, now = '2027-01-13T09:00:00Z') {
+  function resolveFromInitialTime(date, time, now = '2027-01-13T09:00:00Z') {
     const initialMs = Date.parse('2027-01-12T23:30:00Z');
     const { epochMs } = resolvePickedTime(
       { date, time },
@@ -110,16 +110,18 @@ describe('a picker that opened at 23:30 on 12 January', () => {
     ['02:31', '2027-01-12T02:31'],
     ['23:00', '2027-01-12T23:00'],
   ])('reads %s on the unchanged date as %s', (time, expected) => {
-    expect(resolve('2027-01-12', time)).toBe(expected);
+    expect(resolveFromInitialTime('2027-01-12', time)).toBe(expected);
   });
 
   test('keeps a date that was changed', () => {
-    expect(resolve('2027-01-11', '00:05')).toBe('2027-01-11T00:05');
+    expect(resolveFromInitialTime('2027-01-11', '00:05')).toBe(
+      '2027-01-11T00:05',
+    );
   });
 
   test('keeps the date while that time of the next day is in the future', () => {
-    expect(resolve('2027-01-12', '01:00', '2027-01-13T00:30:00Z')).toBe(
-      '2027-01-12T01:00',
-    );
+    expect(
+      resolveFromInitialTime('2027-01-12', '01:00', '2027-01-13T00:30:00Z'),
+    ).toBe('2027-01-12T01:00');
   });
 });

@@ -123,17 +123,17 @@ function findExceededLimits(profile, dose, earlierDoses) {
   const maxMg = isAdult
     ? adultMg
     : Math.min(adultMg, profile.weightKg * mgPerKg + 1e-9);
-  const filterWithin = rangeMs =>
+  const findDosesWithin = rangeMs =>
     earlierDoses.filter(
       other =>
         other.drug === dose.drug &&
         Date.parse(dose.givenAt) - Date.parse(other.givenAt) < rangeMs,
     );
-  const windowDoses = [...filterWithin(DAY_MS), dose];
+  const windowDoses = [...findDosesWithin(DAY_MS), dose];
   const totalMg = windowDoses.reduce((sum, other) => sum + other.mg, 0);
 
   return [
-    filterWithin(hours * HOUR_MS).length > 0 && 'interval',
+    findDosesWithin(hours * HOUR_MS).length > 0 && 'interval',
     windowDoses.length > count && 'count',
     dose.mg > maxMg && 'singleMg',
     totalMg > maxMg * count && 'dailyMg',

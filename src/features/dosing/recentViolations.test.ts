@@ -4,21 +4,23 @@ import { findWorstSeverity } from './recentViolations';
 const createDoseAt = (time, mg = 240) =>
   createDose({ givenAt: `2027-01-12T${time}:00.000Z`, mg });
 
-const judge = (judgedDoses, otherDoses = []) =>
+const getSeverity = (candidateDoses, otherDoses = []) =>
   findWorstSeverity({
     profile: createProfile(),
     localDate: '2027-01-12',
-    judgedDoses,
-    doses: [...otherDoses, ...judgedDoses],
+    candidateDoses,
+    doses: [...otherDoses, ...candidateDoses],
   });
 
 test('doses within the limits have no violation', () => {
-  expect(judge([createDoseAt('06:00'), createDoseAt('10:00')])).toBe('none');
+  expect(getSeverity([createDoseAt('06:00'), createDoseAt('10:00')])).toBe(
+    'none',
+  );
 });
 
 test('a dose is judged against a later dose', () => {
   expect(
-    judge(
+    getSeverity(
       [createDoseAt('06:00'), createDoseAt('10:15')],
       [createDoseAt('11:00')],
     ),
@@ -26,7 +28,7 @@ test('a dose is judged against a later dose', () => {
 });
 
 test('one dose of twice the present limit is urgent', () => {
-  expect(judge([createDoseAt('06:00'), createDoseAt('10:00', 480)])).toBe(
+  expect(getSeverity([createDoseAt('06:00'), createDoseAt('10:00', 480)])).toBe(
     'urgent',
   );
 });

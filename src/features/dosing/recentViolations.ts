@@ -7,22 +7,22 @@ export type ViolationSeverity = 'none' | 'violation' | 'urgent';
 type Input = {
   profile: DosingProfile;
   localDate: string;
-  /** The doses to judge. Each is also an item of `doses`. */
-  judgedDoses: readonly DoseRecord[];
+  /** The doses to assess. Each is also an item of `doses`. */
+  candidateDoses: readonly DoseRecord[];
   doses: readonly DoseRecord[];
 };
 
 /**
- * Judges given doses against the doses on both sides, by the person's present limits.
+ * Assesses given doses against the doses on both sides, by the person's present limits.
  * Unlike a stored flag, this finds an overdose that an import or a corrected weight reveals.
  */
 export function findWorstSeverity({
   profile,
   localDate,
-  judgedDoses,
+  candidateDoses,
   doses,
 }: Input): ViolationSeverity {
-  const assessments = judgedDoses.map(candidateDose =>
+  const assessments = candidateDoses.map(candidateDose =>
     assessDose({
       profile,
       localDate,

@@ -74,7 +74,7 @@ export function createStorageSync({
     }
   }
 
-  async function read(): Promise<void> {
+  async function readDocuments(): Promise<void> {
     const result = await readStorage(storage);
     const nowMs = clock.getNowMs();
     switch (result.status) {
@@ -93,7 +93,7 @@ export function createStorageSync({
     }
   }
 
-  async function write(): Promise<void> {
+  async function writeDocuments(): Promise<void> {
     const state = store.getState();
     const names = isStorageComplete
       ? findChangedDocuments(savedState, state)
@@ -116,13 +116,13 @@ export function createStorageSync({
   return {
     async synchronize() {
       if (getReadStatus() === 'loading' || getReadStatus() === 'readFailed') {
-        await read();
+        await readDocuments();
       }
       if (!hasChanges()) {
         return;
       }
       if (getReadStatus() === 'loaded') {
-        await write();
+        await writeDocuments();
       } else {
         store.dispatch(storageWriteFailed());
       }

@@ -22,11 +22,11 @@ async function launchWithFailedRead(values = STORED_VALUES) {
   const storage = createMemoryStorage(values);
   storage.faults.failsReads = true;
   const app = await launchWithStorage(storage, 12);
-  async function recover() {
+  async function recoverStorage() {
     storage.faults.failsReads = false;
     await app.persistence.retry();
   }
-  return { ...app, recover };
+  return { ...app, recoverStorage };
 }
 
 describe('a failed read', () => {
@@ -66,18 +66,19 @@ describe('a failed read', () => {
 
 describe('recovery', () => {
   it('loads the records and clears the notice', async () => {
-    const { getCollections, getState, recover } = await launchWithFailedRead();
-    await recover();
+    const { getCollections, getState, recoverStorage } =
+      await launchWithFailedRead();
+    await recoverStorage();
     expect(getCollections().doses).toEqual(version1.doses);
     expect(selectStorageNotice(getState())).toBeNull();
     expect(selectAreEarlierDosesUnknown(getState())).toBe(false);
   });
 
   it('counts the doses of a person entered again together with the stored ones', async () => {
-    const { addChild, getCollections, getState, logDoseAt, recover } =
+    const { addChild, getCollections, getState, logDoseAt, recoverStorage } =
       await launchWithFailedRead();
     logDoseAt(addChild({ name: 'mia' }), 12);
-    await recover();
+    await recoverStorage();
     expect(getCollections()).toMatchObject({
       episodes: [{ id: 'episode-1' }],
       doses: [{ flagReason: null }, { flagReason: 'early' }],
@@ -88,18 +89,19 @@ describe('recovery', () => {
   });
 
   it("keeps that person's new weight and stored exclusions", async () => {
-    const { addChild, getCollections, recover } = await launchWithFailedRead();
+    const { addChild, getCollections, recoverStorage } =
+      await launchWithFailedRead();
     addChild({ weightKg: 17 });
-    await recover();
+    await recoverStorage();
     expect(getCollections().profiles).toMatchObject([
       { id: 'profile-1', weightKg: 17, excludedDrugs: ['ibuprofen'] },
     ]);
   });
 
   it('applies only the settings changed meanwhile', async () => {
-    const { dispatch, getState, recover } = await launchWithFailedRead();
+    const { dispatch, getState, recoverStorage } = await launchWithFailedRead();
     dispatch(settingsChanged({ feverThresholdC: 37.5 }));
-    await recover();
+    await recoverStorage();
     expect(selectSettings(getState())).toEqual({
       ...version1.settings,
       feverThresholdC: 37.5,
@@ -107,7 +109,8 @@ describe('recovery', () => {
   });
 
   it('does not duplicate records imported meanwhile', async () => {
-    const { dispatch, getCollections, recover } = await launchWithFailedRead();
+    const { dispatch, getCollections, recoverStorage } =
+      await launchWithFailedRead();
     const documents = documentsSchema.parse(version1);
     dispatch(
       backupImported({
@@ -116,17 +119,17 @@ describe('recovery', () => {
       }),
     );
     const expectedCollections = getCollections();
-    await recover();
+    await recoverStorage();
     expect(getCollections()).toEqual(expectedCollections);
   });
 
   it('keeps the records made meanwhile when the store proves corrupt', async () => {
-    const { addChild, recover, storage } = await launchWithFailedRead({
+    const { addChild, recoverStorage, storage } = await launchWithFailedRead({
       ...STORED_VALUES,
       doses: '[',
     });
     addChild({ name: 'Leo' });
-    await recover();
+    await recoverStorage();
     const { getCollections } = await launchWithStorage(storage);
     expect(getCollections().profiles).toMatchObject([{ name: 'Leo' }]);
     expect(storage.values.get('backup.1.profiles')).toBe(

@@ -277,7 +277,7 @@ describe('with reminders from an earlier launch', () => {
   const CORRUPTION = storageFoundCorrupt({ detectedAt: getHourTimestamp(10) });
 
   /** Paracetamol is pending for 14:00 and ibuprofen for 16:00. */
-  async function relaunch() {
+  async function relaunchApp() {
     const earlier = await createHarnessWithReminder();
     earlier.logDoseAt(earlier.profileId, 10, { drug: 'ibuprofen', mg: 160 });
     await earlier.renderFrame();
@@ -288,7 +288,7 @@ describe('with reminders from an earlier launch', () => {
   }
 
   test('they stay while the store is loading', async () => {
-    const { reconcile, getPendingHours } = await relaunch();
+    const { reconcile, getPendingHours } = await relaunchApp();
     await reconcile();
     expect(await getPendingHours()).toEqual([14, 16]);
   });
@@ -298,14 +298,14 @@ describe('with reminders from an earlier launch', () => {
     ['a corruption', CORRUPTION],
   ])('after %s', (_name, action) => {
     test('they stay', async () => {
-      const { dispatch, reconcile, getPendingHours } = await relaunch();
+      const { dispatch, reconcile, getPendingHours } = await relaunchApp();
       dispatch(action);
       await reconcile();
       expect(await getPendingHours()).toEqual([14, 16]);
     });
 
     test('a new dose cancels those of its drug and schedules none', async () => {
-      const harness = await relaunch();
+      const harness = await relaunchApp();
       harness.dispatch(action);
       harness.dispatch(settingsChanged({ remindersByDefault: true }));
       harness.setHour(13);
@@ -314,7 +314,7 @@ describe('with reminders from an earlier launch', () => {
     });
 
     test('deleting all data cancels them', async () => {
-      const { dispatch, getPendingHours } = await relaunch();
+      const { dispatch, getPendingHours } = await relaunchApp();
       dispatch(action);
       dispatch(allDataDeleted());
       expect(await getPendingHours()).toEqual([]);
@@ -322,7 +322,7 @@ describe('with reminders from an earlier launch', () => {
   });
 
   test('scheduling resumes 24 h after a corruption', async () => {
-    const harness = await relaunch();
+    const harness = await relaunchApp();
     harness.dispatch(CORRUPTION);
     harness.dispatch(settingsChanged({ remindersByDefault: true }));
     harness.setHour(33);

@@ -14,7 +14,7 @@ import {
   type RecordsState,
 } from '../store';
 import { findPeakTemperature } from '../temperature';
-import { selectChartEntries } from './chartEntries';
+import { createReportChart } from './createReportChart';
 import { createDays, sumDrugDoses } from './days';
 import { assessFlaggedDoses } from './flaggedDoses';
 import { getTimeRange } from './period';
@@ -109,7 +109,7 @@ export function createReport({
 
   return {
     ...request,
-    chart: selectChartEntries({ temperatures, doses }, entriesRange),
+    chart: createReportChart({ temperatures, doses }, entriesRange),
     doseCounts: {
       paracetamol: sumDrugDoses(doses, 'paracetamol').doseCount,
       ibuprofen: sumDrugDoses(doses, 'ibuprofen').doseCount,

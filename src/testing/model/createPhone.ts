@@ -32,13 +32,13 @@ export type OfferedUndo = {
 type Options = {
   name: string;
   /** The true time, which both phones share. */
-  worldClock: { nowMs: number };
+  referenceClock: { nowMs: number };
   countEvent(name: string): void;
 };
 
 /** A device with the running app, and the model of what both must hold. */
-export function createPhone({ name, worldClock, countEvent }: Options) {
-  const clock = { getNowMs: () => worldClock.nowMs + phone.clockOffsetMs };
+export function createPhone({ name, referenceClock, countEvent }: Options) {
+  const clock = { getNowMs: () => referenceClock.nowMs + phone.clockOffsetMs };
   const storage = createMemoryStorage();
   const reminderScheduler = createMemoryReminderScheduler(clock);
   reminderScheduler.permission.isGranted = true;
@@ -52,7 +52,7 @@ export function createPhone({ name, worldClock, countEvent }: Options) {
 
   const phone = {
     name,
-    worldClock,
+    referenceClock,
     countEvent,
     storage,
     reminderScheduler,

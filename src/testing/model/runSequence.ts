@@ -32,7 +32,7 @@ async function runStep(
   context: StepContext,
 ): Promise<boolean> {
   const { phone, random } = context;
-  phone.worldClock.nowMs += random.pickInteger(1, MAX_STEP_DURATION_MS);
+  phone.referenceClock.nowMs += random.pickInteger(1, MAX_STEP_DURATION_MS);
   phone.dispatch(refreshDevice());
   await phone.waitUntilIdle();
   phone.createdIds = [];
@@ -71,9 +71,9 @@ export async function runSequence({
   countEvent,
 }: Options): Promise<void> {
   const random = createRandom(seed);
-  const worldClock = { nowMs: START_MS };
+  const referenceClock = { nowMs: START_MS };
   const phones = ['a', 'b'].map(name =>
-    createPhone({ name, worldClock, countEvent }),
+    createPhone({ name, referenceClock, countEvent }),
   );
   await Promise.all(phones.map(phone => phone.launch()));
   const steps: string[] = [];

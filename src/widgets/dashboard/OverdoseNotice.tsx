@@ -19,7 +19,7 @@ export function OverdoseNotice({ profile }: Props): ReactElement | null {
     profile,
     localDate,
     doses,
-    judgedDoses: doses,
+    candidateDoses: doses,
   });
   return severity === 'urgent' ? (
     <ViolationNotice name={profile.name} severity={severity} />

@@ -18,14 +18,14 @@ function createCollections(overrides = {}) {
   };
 }
 
-const rebuild = (collections, changedDoses?) =>
+const rebuildCollections = (collections, changedDoses?) =>
   flattenRecords(buildRecordsState(collections, changedDoses), []);
 const createDoseAt = (hourCount, overrides = {}) =>
   createDose({ givenAt: getHourTimestamp(hourCount), ...overrides });
 
 it('sorts entries by time', () => {
   const doses = [createDoseAt(10), createDoseAt(2)];
-  expect(rebuild(createCollections({ doses })).doses).toEqual([
+  expect(rebuildCollections(createCollections({ doses })).doses).toEqual([
     doses[1],
     doses[0],
   ]);
@@ -37,7 +37,7 @@ it('extends an episode to enclose its entries', () => {
   ];
   const doses = [createDoseAt(-5), createDoseAt(5)];
   expect(
-    rebuild(createCollections({ episodes, doses })).episodes,
+    rebuildCollections(createCollections({ episodes, doses })).episodes,
   ).toMatchObject([
     { startedAt: getHourTimestamp(-5), endedAt: getHourTimestamp(5) },
   ]);
@@ -48,7 +48,7 @@ it('refreshes every flag by default', () => {
     createDoseAt(2, { flagged: true, flagReason: 'early' }),
     createDoseAt(4),
   ];
-  expect(rebuild(createCollections({ doses })).doses).toMatchObject([
+  expect(rebuildCollections(createCollections({ doses })).doses).toMatchObject([
     { flagged: false },
     { flagReason: 'early' },
   ]);
@@ -56,9 +56,10 @@ it('refreshes every flag by default', () => {
 
 it('refreshes only the flags within 24 h of changedDoses', () => {
   const doses = [2, 4, 100, 102].map(hourCount => createDoseAt(hourCount));
-  const { doses: rebuiltDoses } = rebuild(createCollections({ doses }), [
-    doses[2],
-  ]);
+  const { doses: rebuiltDoses } = rebuildCollections(
+    createCollections({ doses }),
+    [doses[2]],
+  );
   expect(rebuiltDoses.map(dose => dose.flagged)).toEqual([
     false,
     false,
@@ -82,7 +83,9 @@ describe('two active episodes of one person', () => {
   };
 
   it('merge into the one that started first, with both notes', () => {
-    expect(rebuild(createCollections({ episodes, ...entries }))).toMatchObject({
+    expect(
+      rebuildCollections(createCollections({ episodes, ...entries })),
+    ).toMatchObject({
       episodes: [{ id: 'episode-2', note: 'Cough\nRash' }],
       doses: [{ episodeId: 'episode-2' }],
       temperatures: [{ episodeId: 'episode-2' }],
@@ -91,15 +94,24 @@ describe('two active episodes of one person', () => {
 
   it('merge the same way in either order when they started together', () => {
     const simultaneous = [createEpisode({ id: 'episode-2' }), createEpisode()];
-    expect(rebuild(createCollections({ episodes: simultaneous }))).toEqual(
-      rebuild(createCollections({ episodes: [...simultaneous].reverse() })),
+    expect(
+      rebuildCollections(createCollections({ episodes: simultaneous })),
+    ).toEqual(
+      rebuildCollections(
+        createCollections({ episodes: [...simultaneous].reverse() }),
+      ),
     );
   });
 
   it('are unchanged by a repeated merge', () => {
-    const merged = rebuild(createCollections({ episodes, ...entries }));
+    const merged = rebuildCollections(
+      createCollections({ episodes, ...entries }),
+    );
     expect(
-      rebuild({ ...merged, episodes: [...merged.episodes, episodes[1]] }),
+      rebuildCollections({
+        ...merged,
+        episodes: [...merged.episodes, episodes[1]],
+      }),
     ).toEqual(merged);
   });
 });

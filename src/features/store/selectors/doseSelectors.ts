@@ -64,7 +64,7 @@ export function selectPreselectedProduct(
   return profile ? findPreselectedProduct(profile, drug, state.products) : null;
 }
 
-/** The profile that waits are calculated for. Until the choice of limits is made, the lower ones apply: people pour from the tile. */
+/** The profile that waits are calculated for. Until the choice of limits is made, the lower ones apply, since users measure the dose that the tile shows. */
 export const selectDosingProfile = createKeyedSelector((profileId: string) =>
   createStableSelector(
     [state => selectProfileById(state, profileId), selectLocalDate],

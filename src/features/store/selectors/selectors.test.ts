@@ -19,7 +19,7 @@ import {
 } from '..';
 
 /** A completed episode with paracetamol at hours 0 and 4, then an active one with ibuprofen at hour 8. */
-function setUp() {
+function createHarnessWithEntries() {
   const harness = createHarnessWithChild();
   const { dispatch, logDoseAt, logTemperatureAt, profileId } = harness;
   const firstDose = logDoseAt(profileId, 0).dose;
@@ -36,7 +36,7 @@ function setUp() {
 }
 
 it('selectEpisodeSummary has the peak, the dose counts and the last entry time', () => {
-  const { episodeId, getState, peak } = setUp();
+  const { episodeId, getState, peak } = createHarnessWithEntries();
   expect(selectEpisodeSummary(getState(), episodeId)).toEqual({
     peak,
     doseCounts: { paracetamol: 2, ibuprofen: 0 },
@@ -45,7 +45,8 @@ it('selectEpisodeSummary has the peak, the dose counts and the last entry time',
 });
 
 it('selectCompletedEpisodes lists the newest first', () => {
-  const { dispatch, episodeId, getState, thirdDose } = setUp();
+  const { dispatch, episodeId, getState, thirdDose } =
+    createHarnessWithEntries();
   dispatch(endEpisode(thirdDose.episodeId));
   expect(selectCompletedEpisodes(getState()).map(({ id }) => id)).toEqual([
     thirdDose.episodeId,
@@ -54,20 +55,23 @@ it('selectCompletedEpisodes lists the newest first', () => {
 });
 
 it('selectDosesBetween spans episodes and includes both bounds', () => {
-  const { getState, profileId, secondDose, thirdDose } = setUp();
+  const { getState, profileId, secondDose, thirdDose } =
+    createHarnessWithEntries();
   expect(
     selectDosesBetween(getState(), profileId, getHourMs(4), getHourMs(8)),
   ).toEqual([secondDose, thirdDose]);
 });
 
 it('selectRecentDoses excludes a dose exactly 24 h old', () => {
-  const { getState, profileId, setHour, thirdDose } = setUp();
+  const { getState, profileId, setHour, thirdDose } =
+    createHarnessWithEntries();
   setHour(28);
   expect(selectRecentDoses(getState(), profileId)).toEqual([thirdDose]);
 });
 
 it('selectLastDose ignores a back-dated dose in a later episode', () => {
-  const { getState, logDoseAt, profileId, secondDose } = setUp();
+  const { getState, logDoseAt, profileId, secondDose } =
+    createHarnessWithEntries();
   logDoseAt(profileId, -30);
   expect(selectLastDose(getState(), profileId, 'paracetamol')).toEqual(
     secondDose,
@@ -75,7 +79,7 @@ it('selectLastDose ignores a back-dated dose in a later episode', () => {
 });
 
 it('selectDoseStatus reports a last dose older than 24 h', () => {
-  const { getState, profileId, setHour } = setUp();
+  const { getState, profileId, setHour } = createHarnessWithEntries();
   setHour(30);
   expect(selectDoseStatus(getState(), profileId, 'paracetamol')).toMatchObject({
     lastDoseAtMs: getHourMs(4),
@@ -84,7 +88,7 @@ it('selectDoseStatus reports a last dose older than 24 h', () => {
 });
 
 it('selectDoseStatus allows the dose on the tick that ends the wait', () => {
-  const { getState, profileId, setHour } = setUp();
+  const { getState, profileId, setHour } = createHarnessWithEntries();
   const getReason = () =>
     selectDoseStatus(getState(), profileId, 'ibuprofen')?.blockingReason;
   expect(getReason()).toBe('early');
@@ -160,7 +164,7 @@ describe.each([
   ],
 ])('%s', (_name, select, expectedEmptyResult) => {
   it("keeps its identity across a tick and another person's dose", () => {
-    const harness = setUp();
+    const harness = createHarnessWithEntries();
     const expectedResult = select(harness.getState(), harness);
     const profileId = harness.addChild({ name: 'Leo' });
     const { episodeId } = harness.logDoseAt(profileId, 10).dose;
@@ -170,7 +174,7 @@ describe.each([
   });
 
   it('tolerates a deleted id', () => {
-    const harness = setUp();
+    const harness = createHarnessWithEntries();
     harness.dispatch(deleteProfile(harness.profileId));
     expect(select(harness.getState(), harness)).toEqual(expectedEmptyResult);
   });

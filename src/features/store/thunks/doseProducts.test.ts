@@ -15,10 +15,10 @@ import {
   selectProfileById,
 } from '..';
 
-const WEAK = createLiquidStrength(120, 5);
-const STRONG = createLiquidStrength(250, 5);
+const WEAK_SYRUP = createLiquidStrength(120, 5);
+const STRONG_SYRUP = createLiquidStrength(250, 5);
 
-function setUp() {
+function createProductHarness() {
   const harness = createHarnessWithChild();
   const { dispatch, getState, profileId } = harness;
   return {
@@ -28,7 +28,7 @@ function setUp() {
       selectPreselectedProduct(getState(), profileId, 'paracetamol')?.mgPerMl,
     logStrength: (strength, hourCount, id = profileId) =>
       harness.logDoseAt(id, hourCount, { strength }),
-    edit: (dose, changes) =>
+    dispatchEdit: (dose, changes) =>
       dispatch(editDose(dose, { ...toDoseInput(dose, profileId), ...changes })),
     importProduct: () =>
       dispatch(
@@ -42,24 +42,25 @@ function setUp() {
 
 describe('logging a dose', () => {
   it('saves a new strength as a product', () => {
-    const { getProducts, logStrength } = setUp();
-    const { dose } = logStrength(WEAK, 10);
+    const { getProducts, logStrength } = createProductHarness();
+    const { dose } = logStrength(WEAK_SYRUP, 10);
     expect(getProducts()).toMatchObject([
-      { ...WEAK, id: dose.productId, drug: 'paracetamol' },
+      { ...WEAK_SYRUP, id: dose.productId, drug: 'paracetamol' },
     ]);
   });
 
   it('reuses a product of equal strength', () => {
-    const { logStrength } = setUp();
-    expect(logStrength(WEAK, 10).dose.productId).toBe(
-      logStrength(WEAK, 6).dose.productId,
+    const { logStrength } = createProductHarness();
+    expect(logStrength(WEAK_SYRUP, 10).dose.productId).toBe(
+      logStrength(WEAK_SYRUP, 6).dose.productId,
     );
   });
 
   it('does not reuse a product of the other drug', () => {
-    const { getProducts, logDoseAt, logStrength, profileId } = setUp();
-    logStrength(WEAK, 6);
-    logDoseAt(profileId, 10, { drug: 'ibuprofen', strength: WEAK });
+    const { getProducts, logDoseAt, logStrength, profileId } =
+      createProductHarness();
+    logStrength(WEAK_SYRUP, 6);
+    logDoseAt(profileId, 10, { drug: 'ibuprofen', strength: WEAK_SYRUP });
     expect(getProducts().map(product => product.drug)).toEqual([
       'paracetamol',
       'ibuprofen',
@@ -68,50 +69,51 @@ describe('logging a dose', () => {
 
   it("preselects the product and keeps the profile's updatedAt", () => {
     const { getPreselectedMgPerMl, getState, logStrength, profileId, setHour } =
-      setUp();
+      createProductHarness();
     const { updatedAt } = selectProfileById(getState(), profileId)!;
     setHour(12);
-    logStrength(WEAK, 6);
-    logStrength(STRONG, 10);
+    logStrength(WEAK_SYRUP, 6);
+    logStrength(STRONG_SYRUP, 10);
     expect(getPreselectedMgPerMl()).toBe(50);
     expect(selectProfileById(getState(), profileId)?.updatedAt).toBe(updatedAt);
   });
 
   it('clears isImported', () => {
-    const { getProducts, importProduct, logStrength } = setUp();
+    const { getProducts, importProduct, logStrength } = createProductHarness();
     importProduct();
-    logStrength(WEAK, 10);
+    logStrength(WEAK_SYRUP, 10);
     expect(getProducts()).toEqual([createProduct({ isImported: false })]);
   });
 });
 
 describe('undoing a dose', () => {
   it('removes the product that it created and restores the preselection', () => {
-    const { dispatch, getCollections, logStrength } = setUp();
-    logStrength(WEAK, 6);
+    const { dispatch, getCollections, logStrength } = createProductHarness();
+    logStrength(WEAK_SYRUP, 6);
     const expectedCollections = getCollections();
-    dispatch(logStrength(STRONG, 10).undo);
+    dispatch(logStrength(STRONG_SYRUP, 10).undo);
     expect(getCollections()).toEqual(expectedCollections);
   });
 
   it('keeps the product and preselection that a later dose uses', () => {
-    const { dispatch, getPreselectedMgPerMl, logStrength } = setUp();
-    logStrength(WEAK, 2);
-    const { undo } = logStrength(STRONG, 6);
-    logStrength(STRONG, 10);
+    const { dispatch, getPreselectedMgPerMl, logStrength } =
+      createProductHarness();
+    logStrength(WEAK_SYRUP, 2);
+    const { undo } = logStrength(STRONG_SYRUP, 6);
+    logStrength(STRONG_SYRUP, 10);
     dispatch(undo);
     expect(getPreselectedMgPerMl()).toBe(50);
   });
 
   it('keeps a product that was edited meanwhile', () => {
-    const { dispatch, getProducts, logStrength } = setUp();
-    const { dose, undo } = logStrength(WEAK, 10);
+    const { dispatch, getProducts, logStrength } = createProductHarness();
+    const { dose, undo } = logStrength(WEAK_SYRUP, 10);
     dispatch(
       saveProduct({
         id: dose.productId!,
         drug: 'paracetamol',
         label: 'Pink',
-        strength: WEAK,
+        strength: WEAK_SYRUP,
       }),
     );
     dispatch(undo);
@@ -119,19 +121,21 @@ describe('undoing a dose', () => {
   });
 
   it('restores isImported', () => {
-    const { dispatch, getProducts, importProduct, logStrength } = setUp();
+    const { dispatch, getProducts, importProduct, logStrength } =
+      createProductHarness();
     importProduct();
-    dispatch(logStrength(WEAK, 10).undo);
+    dispatch(logStrength(WEAK_SYRUP, 10).undo);
     expect(getProducts()).toMatchObject([{ isImported: true }]);
   });
 });
 
 describe('editing a dose', () => {
   it('does not recreate its deleted product', () => {
-    const { dispatch, edit, getProducts, logStrength } = setUp();
-    const { dose } = logStrength(WEAK, 10);
+    const { dispatch, dispatchEdit, getProducts, logStrength } =
+      createProductHarness();
+    const { dose } = logStrength(WEAK_SYRUP, 10);
     dispatch(deleteProduct(dose.productId!));
-    edit(dose, { productId: null, mg: 120 });
+    dispatchEdit(dose, { productId: null, mg: 120 });
     expect(getProducts()).toEqual([]);
   });
 
@@ -141,62 +145,70 @@ describe('editing a dose', () => {
   ])(
     'after a correction of the %s dose (index %d), preselects %d mg/ml',
     (_name, index, expectedMgPerMl) => {
-      const { edit, getPreselectedMgPerMl, logStrength } = setUp();
-      const doses = [logStrength(WEAK, 6).dose, logStrength(WEAK, 10).dose];
-      edit(doses[index], { productId: null, strength: STRONG });
+      const { dispatchEdit, getPreselectedMgPerMl, logStrength } =
+        createProductHarness();
+      const doses = [
+        logStrength(WEAK_SYRUP, 6).dose,
+        logStrength(WEAK_SYRUP, 10).dose,
+      ];
+      dispatchEdit(doses[index], { productId: null, strength: STRONG_SYRUP });
       expect(getPreselectedMgPerMl()).toBe(expectedMgPerMl);
     },
   );
 
   it("withdraws another person's product from the preselection when the dose moves", () => {
-    const { addChild, edit, getPreselectedMgPerMl, logStrength } = setUp();
-    logStrength(WEAK, 6);
-    edit(logStrength(STRONG, 10).dose, { profileId: addChild() });
+    const { addChild, dispatchEdit, getPreselectedMgPerMl, logStrength } =
+      createProductHarness();
+    logStrength(WEAK_SYRUP, 6);
+    dispatchEdit(logStrength(STRONG_SYRUP, 10).dose, { profileId: addChild() });
     expect(getPreselectedMgPerMl()).toBe(24);
   });
 });
 
 describe('the product that a person last took', () => {
   it('stays preselected when an earlier dose of another strength is logged', () => {
-    const { getPreselectedMgPerMl, logStrength } = setUp();
-    logStrength(STRONG, 10);
-    logStrength(WEAK, 4);
+    const { getPreselectedMgPerMl, logStrength } = createProductHarness();
+    logStrength(STRONG_SYRUP, 10);
+    logStrength(WEAK_SYRUP, 4);
     expect(getPreselectedMgPerMl()).toBe(50);
   });
 
   it('is preselected again when a later dose of another strength is deleted', () => {
-    const { dispatch, getPreselectedMgPerMl, logStrength } = setUp();
-    logStrength(STRONG, 4);
-    dispatch(deleteDose(logStrength(WEAK, 10).dose));
+    const { dispatch, getPreselectedMgPerMl, logStrength } =
+      createProductHarness();
+    logStrength(STRONG_SYRUP, 4);
+    dispatch(deleteDose(logStrength(WEAK_SYRUP, 10).dose));
     expect(getPreselectedMgPerMl()).toBe(50);
   });
 
   it('is preselected when the deletion of its dose is undone', () => {
-    const { dispatch, getPreselectedMgPerMl, logStrength } = setUp();
-    logStrength(WEAK, 4);
-    dispatch(dispatch(deleteDose(logStrength(STRONG, 10).dose)));
+    const { dispatch, getPreselectedMgPerMl, logStrength } =
+      createProductHarness();
+    logStrength(WEAK_SYRUP, 4);
+    dispatch(dispatch(deleteDose(logStrength(STRONG_SYRUP, 10).dose)));
     expect(getPreselectedMgPerMl()).toBe(50);
   });
 });
 
 describe('saveProduct', () => {
   it('replaces the product and leaves past doses unchanged', () => {
-    const { dispatch, getDoses, getProducts, logStrength, profileId } = setUp();
-    const { dose } = logStrength(WEAK, 10);
+    const { dispatch, getDoses, getProducts, logStrength, profileId } =
+      createProductHarness();
+    const { dose } = logStrength(WEAK_SYRUP, 10);
     dispatch(
       saveProduct({
         id: dose.productId!,
         drug: 'paracetamol',
         label: '',
-        strength: STRONG,
+        strength: STRONG_SYRUP,
       }),
     );
-    expect(getProducts()).toMatchObject([STRONG]);
+    expect(getProducts()).toMatchObject([STRONG_SYRUP]);
     expect(getDoses(profileId)).toEqual([dose]);
   });
 
   it('throws for an invalid strength', () => {
-    const { dispatch } = setUp();
+    const { dispatch } = createProductHarness();
     const strength = createLiquidStrength(0, 5);
     expect(() =>
       dispatch(saveProduct({ drug: 'paracetamol', label: '', strength })),

@@ -111,58 +111,58 @@ describe('editDose', () => {
     const harness = createHarnessWithChild();
     const { dose } = harness.logDoseAt(harness.profileId, 8);
     harness.setHour(12);
-    const edit = changes =>
+    const dispatchEdit = changes =>
       harness.dispatch(
         editDose(dose, { ...toDoseInput(dose, harness.profileId), ...changes }),
       );
-    return { ...harness, dose, edit };
+    return { ...harness, dose, dispatchEdit };
   }
 
   it('leaves the records identical when no field changes', () => {
-    const { edit, getState } = setUpDose();
+    const { dispatchEdit, getState } = setUpDose();
     const { records } = getState();
-    edit({ note: ' ' });
+    dispatchEdit({ note: ' ' });
     expect(getState().records).toBe(records);
   });
 
   it('keeps loggedAt when only the note changes', () => {
-    const { dose, edit, getDoses, profileId } = setUpDose();
-    edit({ note: 'With food' });
+    const { dose, dispatchEdit, getDoses, profileId } = setUpDose();
+    dispatchEdit({ note: 'With food' });
     expect(getDoses(profileId)).toEqual([
       { ...dose, note: 'With food', updatedAt: getHourTimestamp(12) },
     ]);
   });
 
   it('renews loggedAt and the flag when the amount changes', () => {
-    const { edit, getDoses, profileId } = setUpDose();
-    edit({ mg: 300 });
+    const { dispatchEdit, getDoses, profileId } = setUpDose();
+    dispatchEdit({ mg: 300 });
     expect(getDoses(profileId)).toMatchObject([
       { loggedAt: getHourTimestamp(12), flagReason: 'singleMax' },
     ]);
   });
 
   it('keeps the limits after a weight change', () => {
-    const { dispatch, dose, edit, getDoses, profileId } = setUpDose();
+    const { dispatch, dose, dispatchEdit, getDoses, profileId } = setUpDose();
     dispatch(updateProfile(profileId, { weightKg: 10 }));
-    edit({ mg: 230 });
+    dispatchEdit({ mg: 230 });
     expect(getDoses(profileId)).toMatchObject([
       { limits: dose.limits, weightKgAtDose: 16, flagged: false },
     ]);
   });
 
   it("applies another drug's limits at the entry's weight", () => {
-    const { dispatch, edit, getDoses, profileId } = setUpDose();
+    const { dispatch, dispatchEdit, getDoses, profileId } = setUpDose();
     dispatch(updateProfile(profileId, { weightKg: 30 }));
-    edit({ drug: 'ibuprofen' });
+    dispatchEdit({ drug: 'ibuprofen' });
     expect(getDoses(profileId)).toMatchObject([
       { limits: { singleMaxMg: 160 }, flagReason: 'singleMax' },
     ]);
   });
 
   it('applies the limits of the person it moves to', () => {
-    const { addChild, edit, getDoses, profileId } = setUpDose();
+    const { addChild, dispatchEdit, getDoses, profileId } = setUpDose();
     const siblingId = addChild({ weightKg: 10 });
-    edit({ profileId: siblingId });
+    dispatchEdit({ profileId: siblingId });
     expect(getDoses(profileId)).toEqual([]);
     expect(getDoses(siblingId)).toMatchObject([
       { weightKgAtDose: 10, flagReason: 'singleMax' },
@@ -170,16 +170,17 @@ describe('editDose', () => {
   });
 
   it('clears the flag that a moved dose caused', () => {
-    const { addChild, edit, getDoses, logDoseAt, profileId } = setUpDose();
+    const { addChild, dispatchEdit, getDoses, logDoseAt, profileId } =
+      setUpDose();
     logDoseAt(profileId, 10);
-    edit({ profileId: addChild() });
+    dispatchEdit({ profileId: addChild() });
     expect(getFlagReasons(getDoses(profileId))).toEqual([null]);
   });
 
   it('stores the dose again if it was deleted meanwhile', () => {
-    const { dispatch, dose, edit, getDoses, profileId } = setUpDose();
+    const { dispatch, dose, dispatchEdit, getDoses, profileId } = setUpDose();
     dispatch(deleteDose(dose));
-    edit({ mg: 200 });
+    dispatchEdit({ mg: 200 });
     expect(getDoses(profileId)).toMatchObject([{ id: dose.id, mg: 200 }]);
   });
 });

@@ -94,7 +94,7 @@ function findDisplacedBounds(
 }
 
 /**
- * Returns the change that reverts `change`, or `undefined` if a later change made that moot.
+ * Returns the change that reverts `change`, or `undefined` if a later change has superseded it.
  * `stored` is the entry's present version, and `stateBefore` the state in which `change` was made.
  */
 export function invertEntryChange<E extends Entry>(

@@ -10,7 +10,7 @@ import {
   updateEpisodeNote,
 } from '..';
 
-function setUp() {
+function createHarnessWithEpisode() {
   const harness = createHarnessWithChild();
   harness.logTemperatureAt(harness.profileId, 4);
   const { episodeId } = harness.logDoseAt(harness.profileId, 8).dose;
@@ -27,7 +27,7 @@ describe('endEpisode', () => {
     ['at the given time', getHourMs(9), 9],
     ['no earlier than the last entry', getHourMs(5), 8],
   ])('ends %s', (_name, endedAtMs, expectedHour) => {
-    const { dispatch, episodeId, getEpisode } = setUp();
+    const { dispatch, episodeId, getEpisode } = createHarnessWithEpisode();
     dispatch(endEpisode(episodeId, endedAtMs));
     expect(getEpisode()).toMatchObject({
       status: 'completed',
@@ -36,7 +36,8 @@ describe('endEpisode', () => {
   });
 
   it('ends an empty episode no earlier than its start', () => {
-    const { dispatch, episodeId, getEpisode, setHour } = setUp();
+    const { dispatch, episodeId, getEpisode, setHour } =
+      createHarnessWithEpisode();
     dispatch(resetEpisode(episodeId));
     setHour(1);
     dispatch(endEpisode(episodeId));
@@ -44,7 +45,8 @@ describe('endEpisode', () => {
   });
 
   it('keeps the timers', () => {
-    const { dispatch, episodeId, getState, profileId } = setUp();
+    const { dispatch, episodeId, getState, profileId } =
+      createHarnessWithEpisode();
     dispatch(endEpisode(episodeId));
     expect(
       selectDoseStatus(getState(), profileId, 'paracetamol')?.nextAllowedAtMs,
@@ -52,14 +54,14 @@ describe('endEpisode', () => {
   });
 
   it('is undone', () => {
-    const { dispatch, episodeId, getEpisode } = setUp();
+    const { dispatch, episodeId, getEpisode } = createHarnessWithEpisode();
     dispatch(dispatch(endEpisode(episodeId)));
     expect(getEpisode()).toMatchObject({ status: 'active', endedAt: null });
   });
 
   it('merges an episode started meanwhile when undone', () => {
     const { dispatch, episodeId, getCollections, logDoseAt, profileId } =
-      setUp();
+      createHarnessWithEpisode();
     const undo = dispatch(endEpisode(episodeId));
     logDoseAt(profileId, 10);
     dispatch(undo);
@@ -72,7 +74,7 @@ describe('endEpisode', () => {
 
 describe('reopenEpisode', () => {
   it('makes a completed episode active', () => {
-    const { dispatch, episodeId, getEpisode } = setUp();
+    const { dispatch, episodeId, getEpisode } = createHarnessWithEpisode();
     dispatch(endEpisode(episodeId));
     expect(dispatch(reopenEpisode(episodeId))).toBe(true);
     expect(getEpisode()).toMatchObject({ status: 'active', endedAt: null });
@@ -80,7 +82,7 @@ describe('reopenEpisode', () => {
 
   it('is refused while another episode is active', () => {
     const { dispatch, episodeId, getEpisode, logTemperatureAt, profileId } =
-      setUp();
+      createHarnessWithEpisode();
     dispatch(endEpisode(episodeId));
     logTemperatureAt(profileId, 10);
     expect(dispatch(reopenEpisode(episodeId))).toBe(false);
@@ -92,14 +94,14 @@ it.each([
   [' Ear infection ', 'Ear infection'],
   [' ', null],
 ])('updateEpisodeNote stores %p as %p', (text, expectedNote) => {
-  const { dispatch, episodeId, getEpisode } = setUp();
+  const { dispatch, episodeId, getEpisode } = createHarnessWithEpisode();
   dispatch(updateEpisodeNote(episodeId, 'Cold'));
   dispatch(updateEpisodeNote(episodeId, text));
   expect(getEpisode()?.note).toBe(expectedNote);
 });
 
 it('resetEpisode removes the entries and keeps the episode', () => {
-  const { dispatch, episodeId, getCollections } = setUp();
+  const { dispatch, episodeId, getCollections } = createHarnessWithEpisode();
   dispatch(resetEpisode(episodeId));
   expect(getCollections()).toMatchObject({
     episodes: [{ id: episodeId }],
@@ -109,7 +111,7 @@ it('resetEpisode removes the entries and keeps the episode', () => {
 });
 
 it('deleteEpisode removes the episode and its entries', () => {
-  const { dispatch, episodeId, getCollections } = setUp();
+  const { dispatch, episodeId, getCollections } = createHarnessWithEpisode();
   dispatch(deleteEpisode(episodeId));
   expect(getCollections()).toMatchObject({
     episodes: [],

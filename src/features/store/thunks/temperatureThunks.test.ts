@@ -10,14 +10,14 @@ import {
   selectEpisodeTemperatures,
 } from '..';
 
-function setUp() {
+function createHarnessWithTemperature() {
   const harness = createHarnessWithChild();
   const { dispatch, profileId } = harness;
   const { entry } = harness.logTemperatureAt(profileId, 4);
   return {
     ...harness,
     entry,
-    edit: changes =>
+    dispatchEdit: changes =>
       dispatch(
         editTemperature(entry, {
           ...toTemperatureInput(entry, profileId),
@@ -31,7 +31,8 @@ function setUp() {
 }
 
 it('sorts readings by time, and those of one minute in the order logged', () => {
-  const { entry, getState, logTemperatureAt, profileId } = setUp();
+  const { entry, getState, logTemperatureAt, profileId } =
+    createHarnessWithTemperature();
   logTemperatureAt(profileId, 4, 39);
   logTemperatureAt(profileId, 2, 37);
   expect(
@@ -42,8 +43,8 @@ it('sorts readings by time, and those of one minute in the order logged', () => 
 });
 
 it('keeps the entered Fahrenheit value', () => {
-  const { edit, getStoredEntry } = setUp();
-  edit({ celsius: 38.3, enteredFahrenheit: 101 });
+  const { dispatchEdit, getStoredEntry } = createHarnessWithTemperature();
+  dispatchEdit({ celsius: 38.3, enteredFahrenheit: 101 });
   expect(getStoredEntry()).toMatchObject({
     celsius: 38.3,
     enteredFahrenheit: 101,
@@ -51,33 +52,36 @@ it('keeps the entered Fahrenheit value', () => {
 });
 
 it('throws for a reading out of range', () => {
-  const { edit, entry, getStoredEntry } = setUp();
-  expect(() => edit({ celsius: 44 })).toThrow();
+  const { dispatchEdit, entry, getStoredEntry } =
+    createHarnessWithTemperature();
+  expect(() => dispatchEdit({ celsius: 44 })).toThrow();
   expect(getStoredEntry()).toBe(entry);
 });
 
 describe("the episode's start", () => {
   it('moves back to a back-dated entry', () => {
-    const { getStartedAt, logDoseAt, profileId } = setUp();
+    const { getStartedAt, logDoseAt, profileId } =
+      createHarnessWithTemperature();
     logDoseAt(profileId, 1);
     expect(getStartedAt()).toBe(getHourTimestamp(1));
   });
 
   it('follows the first remaining entry after a deletion', () => {
-    const { dispatch, entry, getStartedAt, logDoseAt, profileId } = setUp();
+    const { dispatch, entry, getStartedAt, logDoseAt, profileId } =
+      createHarnessWithTemperature();
     logDoseAt(profileId, 7);
     dispatch(deleteTemperature(entry));
     expect(getStartedAt()).toBe(getHourTimestamp(7));
   });
 
   it('follows the only entry when it moves later', () => {
-    const { edit, getStartedAt } = setUp();
-    edit({ takenAtMs: getHourMs(9) });
+    const { dispatchEdit, getStartedAt } = createHarnessWithTemperature();
+    dispatchEdit({ takenAtMs: getHourMs(9) });
     expect(getStartedAt()).toBe(getHourTimestamp(9));
   });
 
   it('stays when the only entry is deleted', () => {
-    const { dispatch, entry, getStartedAt } = setUp();
+    const { dispatch, entry, getStartedAt } = createHarnessWithTemperature();
     dispatch(deleteTemperature(entry));
     expect(getStartedAt()).toBe(getHourTimestamp(4));
   });
@@ -85,7 +89,7 @@ describe("the episode's start", () => {
 
 describe('an entry moved to another person', () => {
   function setUpSibling(endedAtHour) {
-    const harness = setUp();
+    const harness = createHarnessWithTemperature();
     const siblingId = harness.addChild({ name: 'Leo' });
     const completedId = harness.logTemperatureAt(siblingId, 1).entry.episodeId;
     harness.dispatch(endEpisode(completedId, getHourMs(endedAtHour)));
@@ -93,25 +97,30 @@ describe('an entry moved to another person', () => {
   }
 
   it('joins the episode that covers its time', () => {
-    const { completedId, edit, getStoredEntry, logTemperatureAt, siblingId } =
-      setUpSibling(5);
+    const {
+      completedId,
+      dispatchEdit,
+      getStoredEntry,
+      logTemperatureAt,
+      siblingId,
+    } = setUpSibling(5);
     logTemperatureAt(siblingId, 9);
-    edit({ profileId: siblingId });
+    dispatchEdit({ profileId: siblingId });
     expect(getStoredEntry()?.episodeId).toBe(completedId);
   });
 
   it('joins the active episode when none covers its time', () => {
-    const { edit, getStoredEntry, logTemperatureAt, siblingId } =
+    const { dispatchEdit, getStoredEntry, logTemperatureAt, siblingId } =
       setUpSibling(2);
     const activeId = logTemperatureAt(siblingId, 9).entry.episodeId;
-    edit({ profileId: siblingId });
+    dispatchEdit({ profileId: siblingId });
     expect(getStoredEntry()?.episodeId).toBe(activeId);
   });
 
   it('starts an episode when none is active', () => {
-    const { edit, getActiveEpisode, getStoredEntry, siblingId } =
+    const { dispatchEdit, getActiveEpisode, getStoredEntry, siblingId } =
       setUpSibling(2);
-    edit({ profileId: siblingId });
+    dispatchEdit({ profileId: siblingId });
     expect(getActiveEpisode(siblingId)).toMatchObject({
       id: getStoredEntry()?.episodeId,
       startedAt: getHourTimestamp(4),

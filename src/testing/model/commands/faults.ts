@@ -17,7 +17,7 @@ const CORRUPTIONS = [
 ];
 
 /** A launch after one that found a newer version stands for the update of the app. */
-async function relaunch(phone: Phone): Promise<boolean> {
+async function relaunchApp(phone: Phone): Promise<boolean> {
   if (phone.storageModel.condition === 'newerVersion') {
     phone.storage.values.set(VERSION_KEY, String(SCHEMA_VERSION));
     phone.storageModel.condition = 'valid';
@@ -26,16 +26,16 @@ async function relaunch(phone: Phone): Promise<boolean> {
   return true;
 }
 
-export const restart: Command = ({ phone }) => relaunch(phone);
+export const restart: Command = ({ phone }) => relaunchApp(phone);
 
 export const restartWithFailingReads: Command = ({ phone }) => {
   phone.storage.faults.failsReads = true;
-  return relaunch(phone);
+  return relaunchApp(phone);
 };
 
 /** The process ends before the frame that would start the write. */
 export const restartBeforeWrite: Command = context =>
-  logDose(context) && relaunch(context.phone);
+  logDose(context) && relaunchApp(context.phone);
 
 /** The process ends during a write, which the storage then either completes or drops. */
 export const restartDuringWrite: Command = async context => {
@@ -50,7 +50,7 @@ export const restartDuringWrite: Command = async context => {
     storageProxy.resume();
     await phone.waitUntilIdle();
   }
-  await relaunch(phone);
+  await relaunchApp(phone);
   return hasPendingWrite;
 };
 
@@ -72,7 +72,7 @@ export const restartWithCorruptDocument: Command = ({ phone, random }) => {
       [...storage.values].filter(([key]) => !key.startsWith('backup.')),
     ),
   );
-  return relaunch(phone);
+  return relaunchApp(phone);
 };
 
 export const restartWithNewerVersion: Command = async ({ phone }) => {

@@ -14,7 +14,7 @@ export const advanceTime: Command = ({ phone, random }) => {
     random.pickInteger(1, 120),
     random.pickItem([4, 4, 6, 6, 24]) * 60 - random.pickInteger(0, 2),
   ]);
-  phone.worldClock.nowMs += minuteCount * MINUTE_MS;
+  phone.referenceClock.nowMs += minuteCount * MINUTE_MS;
   phone.dispatch(refreshDevice());
   return true;
 };

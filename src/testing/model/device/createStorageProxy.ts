@@ -10,8 +10,8 @@ export type StorageEvent =
 /** One process's access to `storage`. It records the reads and writes, and can keep them pending. */
 export function createStorageProxy(storage: KeyValueStorage) {
   const events: StorageEvent[] = [];
-  let gate: Promise<void> | undefined;
-  let openGate: (() => void) | undefined;
+  let stallPromise: Promise<void> | undefined;
+  let resolveStall: (() => void) | undefined;
   let isDisconnected = false;
 
   async function runCall<Result>(
@@ -24,7 +24,7 @@ export function createStorageProxy(storage: KeyValueStorage) {
     if (kind === 'write') {
       events.push('writeStarted');
     }
-    await gate;
+    await stallPromise;
     try {
       const result = await call();
       events.push(`${kind}Succeeded`);
@@ -42,15 +42,15 @@ export function createStorageProxy(storage: KeyValueStorage) {
       getMany: keys => runCall('read', () => storage.getMany(keys)),
       setMany: entries => runCall('write', () => storage.setMany(entries)),
     } satisfies KeyValueStorage,
-    isStalled: () => gate !== undefined,
+    isStalled: () => stallPromise !== undefined,
     stall() {
-      gate ??= new Promise(resolve => {
-        openGate = resolve;
+      stallPromise ??= new Promise(resolve => {
+        resolveStall = resolve;
       });
     },
     resume() {
-      openGate?.();
-      gate = undefined;
+      resolveStall?.();
+      stallPromise = undefined;
     },
     /** Later calls never reach the storage. */
     disconnect() {

@@ -8,7 +8,7 @@ const MAX_CHART_ENTRY_COUNT = 400;
 const INTERVAL_COUNT = 100;
 
 /** Above `MAX_CHART_ENTRY_COUNT`, keeps only the highest reading of each interval of `range`. */
-export function selectChartEntries(
+export function createReportChart(
   entries: ChartEntries,
   range: TimeRange,
 ): ReportChart {
