@@ -1,13 +1,8 @@
 import type { SharedFile, SystemDialogs } from './memoryExports';
 
-function openInNewTab(text: string, mimeType: string): Window | null {
+function openInNewTab(text: string, mimeType: string): void {
   const blob = new Blob([text], { type: `${mimeType};charset=utf-8` });
-  return window.open(URL.createObjectURL(blob));
-}
-
-function openForPrinting(html: string): void {
-  const tab = openInNewTab(html, 'text/html');
-  tab?.addEventListener('load', () => tab.print());
+  window.open(URL.createObjectURL(blob));
 }
 
 function downloadFile({ path, mimeType, text }: SharedFile): void {
@@ -17,11 +12,11 @@ function downloadFile({ path, mimeType, text }: SharedFile): void {
   link.click();
 }
 
-/** A report opens for printing, other files download, and text opens in a tab. */
+/** A report opens in a tab, ready for the browser's Print. Other files download, and text opens in a tab. */
 export const browserDialogs: SystemDialogs = {
   onFileShared: file =>
     file.mimeType === 'application/pdf'
-      ? openForPrinting(file.text)
+      ? openInNewTab(file.text, 'text/html')
       : downloadFile(file),
   onTextShared: text => openInNewTab(text, 'text/plain'),
   pickFile: () =>
