@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { darkColors, lightColors } from '../../src/shared/theme/colors';
+
 export type Display = {
   width: number;
   height: number;
@@ -42,12 +44,28 @@ async function waitForStableLayout(page: Page) {
   }, IDLE_FRAME_COUNT);
 }
 
+/** Resolves once the app has drawn its canvas in the colour of `colorScheme`. */
+async function setColorScheme(page: Page, colorScheme: Display['colorScheme']) {
+  await page.emulateMedia({ colorScheme });
+  await page.waitForFunction(
+    canvasColor => {
+      // Assigning a colour converts it to the notation of a computed style.
+      const { style } = document.createElement('div');
+      style.color = canvasColor;
+      return [...document.querySelectorAll('main div')].some(
+        element => getComputedStyle(element).backgroundColor === style.color,
+      );
+    },
+    (colorScheme === 'dark' ? darkColors : lightColors).background,
+  );
+}
+
 /** Changes the screen and the system settings of the running app, without a reload. */
 export async function setDisplay(
   page: Page,
   { width, height, fontScale, colorScheme }: Display,
 ) {
-  await page.emulateMedia({ colorScheme });
+  await setColorScheme(page, colorScheme);
   await page.setViewportSize({ width, height });
   // A bottom sheet keeps its old position if the window and its content change size in the same frame.
   await waitForStableLayout(page);

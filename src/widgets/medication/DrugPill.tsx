@@ -15,7 +15,7 @@ type Props = { profile: Profile; drug: Drug };
 export function DrugPill({ profile, drug }: Props): ReactElement | null {
   const { t } = useTranslation(['dashboard', 'people']);
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const { region } = useDeviceLocale();
   const { openDoseSheet } = useEntrySheets();
   const state = useMedicationState(profile.id, drug);
@@ -38,7 +38,12 @@ export function DrugPill({ profile, drug }: Props): ReactElement | null {
       <Text variant="caption" color={tone}>
         {formatDrugName(drug, region)}
       </Text>
-      <Row wraps gap={spacing.xs} rowGap={0} style={styles.status}>
+      <Row
+        wraps
+        gap={isLargeText ? spacing.sm : spacing.xs}
+        rowGap={0}
+        style={styles.status}
+      >
         <Text weight="semibold" color={tone}>
           {t(`availability.${isAtLimit ? 'waiting' : availability}`, {
             duration: wait?.duration,

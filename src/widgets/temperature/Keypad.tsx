@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
+import { createStyles, radii } from '../../shared/theme';
 import { Icon, Row, Text, Touchable } from '../../shared/ui';
 import { BACKSPACE, DECIMAL_POINT } from './keypadInput';
 
@@ -16,6 +17,7 @@ type Props = { onPressKey: (key: string) => void };
 
 export function Keypad({ onPressKey }: Props): ReactElement {
   const { t } = useTranslation('temperature');
+  const styles = useStyles();
   const labelsByKey: Record<string, string> = {
     [DECIMAL_POINT]: t('sheet.decimalPoint'),
     [BACKSPACE]: t('sheet.backspace'),
@@ -29,6 +31,7 @@ export function Keypad({ onPressKey }: Props): ReactElement {
               key={key}
               label={labelsByKey[key] ?? key}
               style={styles.key}
+              pressedStyle={styles.pressedKey}
               onPress={() => onPressKey(key)}
             >
               {key === BACKSPACE ? (
@@ -46,6 +49,13 @@ export function Keypad({ onPressKey }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  key: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-});
+const useStyles = createStyles(({ colors }) => ({
+  key: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.control,
+  },
+  // The thumb covers the digit, so the whole key shows the press.
+  pressedKey: { backgroundColor: colors.progressTrack },
+}));

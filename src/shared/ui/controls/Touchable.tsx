@@ -15,6 +15,8 @@ type Props = Omit<PressableProps, 'style' | 'aria-label' | 'disabled'> & {
   label: string;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
+  /** Added to the usual press feedback. */
+  pressedStyle?: StyleProp<ViewStyle>;
 };
 
 /** The base of every control: a name, a role, a 48-point target and press feedback. */
@@ -23,6 +25,7 @@ export function Touchable({
   role = 'button',
   isDisabled = false,
   style,
+  pressedStyle,
   ...pressableProps
 }: Props): ReactElement {
   const isMotionReduced = useReducedMotion();
@@ -35,7 +38,7 @@ export function Touchable({
       style={({ pressed }) => [
         styles.target,
         style,
-        pressed && styles.pressed,
+        pressed && [styles.pressed, pressedStyle],
         pressed && !isMotionReduced && styles.pressedScale,
         isDisabled && styles.disabled,
       ]}
