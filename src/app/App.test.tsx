@@ -11,6 +11,7 @@ import {
   advanceTime,
   answerPicker,
   changeAppState,
+  expectText,
   getAnnouncements,
   press,
   readStoredCollection,
@@ -24,8 +25,6 @@ const RECORDS = {
   episodes: [createEpisode()],
   doses: [createDose()],
 };
-
-const expectText = text => expect(screen.getByText(text)).toBeOnTheScreen();
 
 afterEach(() => jest.restoreAllMocks());
 

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { logAnyway, typeReading } from '../testing/entrySteps';
 import {
   createDose,
   createEpisode,
@@ -8,16 +9,14 @@ import {
   createTemperature,
 } from '../testing/fixtures';
 import {
-  advanceTime,
   answerPicker,
+  expectText,
   press,
   renderApp,
   resumeAt,
   typeText,
 } from '../testing/renderApp';
-import { LOG_ANYWAY_DELAY_MS } from '../widgets/dose/DoseWarningSheet';
 
-const expectText = text => expect(screen.getByText(text)).toBeOnTheScreen();
 const expectButton = name =>
   expect(screen.getByRole('button', { name })).toBeOnTheScreen();
 
@@ -43,16 +42,9 @@ async function saveParacetamol() {
   await press('Save dose');
 }
 
-async function logAnyway() {
-  await advanceTime(LOG_ANYWAY_DELAY_MS);
-  await press('Log anyway');
-}
-
 async function logTemperature(text) {
   await press('Log temperature');
-  for (const key of text) {
-    await press(key === '.' ? 'Decimal point' : key);
-  }
+  await typeReading(text);
   await press('Save');
 }
 

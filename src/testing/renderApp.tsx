@@ -149,6 +149,10 @@ export async function answerPicker(
   await press('Done');
 }
 
+export function expectText(text: Name) {
+  expect(screen.getByText(text)).toBeOnTheScreen();
+}
+
 export function getAnnouncements() {
   return jest
     .mocked(AccessibilityInfo.announceForAccessibility)

@@ -9,6 +9,7 @@ import {
 } from '../../testing/fixtures';
 import {
   advanceTime,
+  expectText,
   press,
   readStoredCollection,
   renderApp,
@@ -29,7 +30,6 @@ async function openDashboard({ profile = {}, ...records } = {}, options = {}) {
   return device;
 }
 
-const expectText = text => expect(screen.getByText(text)).toBeOnTheScreen();
 const expectLabel = label =>
   expect(screen.getByLabelText(label)).toBeOnTheScreen();
 

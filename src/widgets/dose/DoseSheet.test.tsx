@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createLiquidStrength } from '../../features/dosing';
+import { logAnyway } from '../../testing/entrySteps';
 import {
   createDose,
   createEpisode,
@@ -10,6 +11,7 @@ import {
 import {
   advanceTime,
   answerPicker,
+  expectText,
   getAnnouncements,
   press,
   readStoredCollection,
@@ -62,11 +64,6 @@ async function pickTime(device, value) {
   await answerPicker(device, value);
 }
 
-async function logAnyway() {
-  await advanceTime(LOG_ANYWAY_DELAY_MS);
-  await press('Log anyway');
-}
-
 async function pressTwice(name) {
   const button = screen.getByRole('button', { name });
   await act(async () => {
@@ -77,7 +74,6 @@ async function pressTwice(name) {
 }
 
 const readDoses = device => readStoredCollection(device, 'doses');
-const expectText = text => expect(screen.getByText(text)).toBeOnTheScreen();
 const expectAmount = (label, text) =>
   expect(screen.getByLabelText(label)).toHaveDisplayValue(text);
 

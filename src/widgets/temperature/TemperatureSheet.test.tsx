@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { typeReading } from '../../testing/entrySteps';
 import {
   createEpisode,
   createProfile,
@@ -7,6 +8,7 @@ import {
 } from '../../testing/fixtures';
 import {
   advanceTime,
+  expectText,
   press,
   readStoredCollection,
   renderApp,
@@ -47,14 +49,7 @@ async function openEditSheet(reading = {}, tempUnit = 'C') {
   return device;
 }
 
-async function typeKeys(keys) {
-  for (const key of keys) {
-    await press(key === '.' ? 'Decimal point' : key);
-  }
-}
-
 const readTemperatures = device => readStoredCollection(device, 'temperatures');
-const expectText = text => expect(screen.getByText(text)).toBeOnTheScreen();
 
 describe('logging', () => {
   test('prefills nothing', async () => {
@@ -73,14 +68,14 @@ describe('logging', () => {
 
   test('reads "385" as 38.5 and shows its band', async () => {
     await openSheet();
-    await typeKeys('385');
+    await typeReading('385');
     expect(screen.getByRole('img', { name: '38.5 °C' })).toBeOnTheScreen();
     expectText('Fever');
   });
 
   test('keeps 101.0 °F as typed', async () => {
     const device = await openSheet({ tempUnit: 'F' });
-    await typeKeys('101.0');
+    await typeReading('101.0');
     await press('Save');
     expectText('101.0 °F logged for Mia');
     expect(readTemperatures(device)).toMatchObject([
@@ -90,7 +85,7 @@ describe('logging', () => {
 
   test('stores the note and the time of the tap', async () => {
     const device = await openSheet();
-    await typeKeys('39');
+    await typeReading('39');
     await typeText('Note (optional)', ' Shivering ');
     await resumeAt('2027-01-12T13:00:40Z');
     await press('Save');
@@ -101,7 +96,7 @@ describe('logging', () => {
 
   test('stores one entry on a double tap', async () => {
     const device = await openSheet();
-    await typeKeys('39');
+    await typeReading('39');
     const button = screen.getByRole('button', { name: 'Save' });
     await act(async () => {
       fireEvent.press(button);
@@ -115,19 +110,19 @@ describe('logging', () => {
 describe('while typing', () => {
   test('the first digit is no error', async () => {
     await openSheet();
-    await typeKeys('3');
+    await typeReading('3');
     expect(screen.queryByText(/Check the reading|medical help/)).toBeNull();
   });
 
   test('a fever under 3 months says to get help', async () => {
     await openSheet({ profile: { birthDate: '2026-11-20', weightKg: 5 } });
-    await typeKeys('38');
+    await typeReading('38');
     expectText(/^Get medical help now/);
   });
 
   test('a reading out of range is refused, with advice', async () => {
     const device = await openSheet();
-    await typeKeys('431');
+    await typeReading('431');
     await press('Save');
     expectText(/34.0 to 43.0 °C/);
     expectText(/^If the thermometer really shows this/);
@@ -136,7 +131,7 @@ describe('while typing', () => {
 
   test('a reading in the other unit can be saved in that unit', async () => {
     const device = await openSheet();
-    await typeKeys('1013');
+    await typeReading('1013');
     expectText('This looks like °F, not °C.');
     await press('Use 101.3 °F');
     await press('Save');
@@ -159,7 +154,7 @@ describe('editing', () => {
 
   test('a digit replaces the stored value', async () => {
     const device = await openEditSheet();
-    await typeKeys('392');
+    await typeReading('392');
     await press('Save');
     expect(readTemperatures(device)).toMatchObject([{ celsius: 39.2 }]);
   });
