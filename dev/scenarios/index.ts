@@ -30,7 +30,7 @@ const SCENARIOS = {
 export type ScenarioName = keyof typeof SCENARIOS;
 export const SCENARIO_NAMES = Object.keys(SCENARIOS) as ScenarioName[];
 
-export function createScenarioCollections(
+function createScenarioCollections(
   name: ScenarioName,
   nowMs: number,
 ): Collections {

@@ -7,14 +7,12 @@ import type { Gradient } from '../theme';
 type Props = {
   gradient: Gradient;
   opacities?: readonly [start: number, end: number];
-  isDiagonal?: boolean;
 };
 
 /** Fills its parent, which sets `overflow: 'hidden'` to round the corners. */
 export function GradientFill({
   gradient,
   opacities = [1, 1],
-  isDiagonal = false,
 }: Props): ReactElement {
   const gradientId = useId();
   return (
@@ -26,13 +24,7 @@ export function GradientFill({
         preserveAspectRatio="none"
       >
         <Defs>
-          <LinearGradient
-            id={gradientId}
-            x1={0}
-            y1={0}
-            x2={1}
-            y2={isDiagonal ? 1 : 0}
-          >
+          <LinearGradient id={gradientId} x1={0} y1={0} x2={1} y2={0}>
             <Stop
               offset={0}
               stopColor={gradient[0]}

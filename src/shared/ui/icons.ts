@@ -1,4 +1,3 @@
-import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Baby from 'lucide-react-native/icons/baby';
 import Ban from 'lucide-react-native/icons/ban';
@@ -15,7 +14,6 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Clock from 'lucide-react-native/icons/clock';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Delete from 'lucide-react-native/icons/delete';
 import Download from 'lucide-react-native/icons/download';
 import Droplets from 'lucide-react-native/icons/droplets';
@@ -49,7 +47,6 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import Upload from 'lucide-react-native/icons/upload';
 import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 import Wind from 'lucide-react-native/icons/wind';
@@ -57,7 +54,6 @@ import X from 'lucide-react-native/icons/x';
 import Zap from 'lucide-react-native/icons/zap';
 
 export const icons = {
-  'arrow-down-up': ArrowDownUp,
   'arrow-right-left': ArrowRightLeft,
   baby: Baby,
   ban: Ban,
@@ -74,7 +70,6 @@ export const icons = {
   'circle-check': CircleCheck,
   'circle-question-mark': CircleQuestionMark,
   clock: Clock,
-  'cloud-off': CloudOff,
   delete: Delete,
   download: Download,
   droplets: Droplets,
@@ -108,7 +103,6 @@ export const icons = {
   thermometer: Thermometer,
   'trash-2': Trash2,
   'triangle-alert': TriangleAlert,
-  upload: Upload,
   user: User,
   users: Users,
   wind: Wind,

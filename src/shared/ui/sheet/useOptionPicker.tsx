@@ -26,7 +26,6 @@ export type Option<Value> = {
 
 type OptionRequest<Value> = {
   title: string;
-  subtitle?: string;
   options: Option<Value>[];
   selectedValue?: Value;
   /** Adds a search field once the list is long. */
@@ -37,7 +36,6 @@ type Props<Value> = OptionRequest<Value> & { onPick: (value: Value) => void };
 
 function OptionSheet<Value extends string | number>({
   title,
-  subtitle,
   options,
   selectedValue,
   isSearchable = false,
@@ -49,7 +47,7 @@ function OptionSheet<Value extends string | number>({
     getNameKey(option.title).includes(getNameKey(query)),
   );
   return (
-    <SheetLayout title={title} subtitle={subtitle}>
+    <SheetLayout title={title}>
       {isSearchable && options.length >= SEARCH_MIN_ITEM_COUNT && (
         <SearchField query={query} onChange={setQuery} />
       )}
