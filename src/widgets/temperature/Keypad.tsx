@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { BACKSPACE, DECIMAL_POINT } from '../../features/temperatureForm';
 import { createStyles, radii } from '../../shared/theme';
 import { Icon, Row, Text, Touchable } from '../../shared/ui';
-import { BACKSPACE, DECIMAL_POINT } from './keypadInput';
 
 const KEY_ROWS = [
   ['1', '2', '3'],

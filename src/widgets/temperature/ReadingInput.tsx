@@ -6,17 +6,17 @@ import {
   type TemperatureReading,
   type TemperatureResult,
 } from '../../features/temperature';
+import {
+  describeReadingError,
+  hasCompleteInteger,
+  type TemperatureDraft,
+  typeKey,
+} from '../../features/temperatureForm';
 import { useTheme } from '../../shared/theme';
 import { Button } from '../../shared/ui';
 import { Keypad } from './Keypad';
-import { hasCompleteInteger } from './keypadInput';
 import { PresetChips } from './PresetChips';
 import { ReadingAdvice } from './ReadingAdvice';
-import {
-  describeReadingError,
-  type TemperatureDraft,
-  typeKey,
-} from './temperatureDraft';
 import { TemperatureReadout } from './TemperatureReadout';
 
 type Props = {

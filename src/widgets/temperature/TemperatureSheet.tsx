@@ -15,6 +15,10 @@ import {
   useNowMs,
 } from '../../features/store';
 import { formatTemperature } from '../../features/temperature';
+import {
+  createTemperatureDraft,
+  parseDraftReading,
+} from '../../features/temperatureForm';
 import { getAgeInMonths, getLocalDate } from '../../shared/datetime';
 import type { TemperatureEntry } from '../../shared/schemas';
 import { EditActions } from '../entry/EditActions';
@@ -22,7 +26,6 @@ import { EntrySheetLayout } from '../entry/EntrySheetLayout';
 import { TimeAndNoteFields } from '../entry/TimeAndNoteFields';
 import { useEntryForm } from '../entry/useEntryForm';
 import { ReadingInput } from './ReadingInput';
-import { createTemperatureDraft, parseDraftReading } from './temperatureDraft';
 
 export type TemperatureSheetRequest = {
   profileId: string;

@@ -1,4 +1,6 @@
-import type { EntryDraft } from '../../features/entryForm';
+import { i18n } from '../../shared/i18n';
+import type { TemperatureEntry, TemperatureUnit } from '../../shared/schemas';
+import type { EntryDraft } from '../entryForm';
 import {
   formatTemperatureValue,
   getOtherUnit,
@@ -6,9 +8,7 @@ import {
   TEMPERATURE_RANGES,
   type TemperatureError,
   type TemperatureResult,
-} from '../../features/temperature';
-import { i18n } from '../../shared/i18n';
-import type { TemperatureEntry, TemperatureUnit } from '../../shared/schemas';
+} from '../temperature';
 import { applyKey, BACKSPACE, DECIMAL_POINT } from './keypadInput';
 
 export type TemperatureDraft = EntryDraft & {

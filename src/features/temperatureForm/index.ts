@@ -1,0 +1,2 @@
+export * from './keypadInput';
+export * from './temperatureDraft';
