@@ -47,7 +47,12 @@ export const BACKUP_STATES: AppState[] = [
   {
     name: 'saved-copy',
     parameters: { fault: 'corrupt' },
-    steps: [pressControl('I understand'), pressControl('Back'), OPEN_BACKUP],
+    steps: [
+      pressControl('I understand'),
+      pressControl('Back'),
+      pressControl('Dismiss'),
+      OPEN_BACKUP,
+    ],
     expectedText: 'Data that could not be read',
     isScreenshotOnly: true,
   },

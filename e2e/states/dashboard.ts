@@ -1,4 +1,10 @@
-import { EDGE_CASES, openDashboard, pressControl, saveProfile } from './steps';
+import {
+  EDGE_CASES,
+  fillField,
+  openDashboard,
+  pressControl,
+  saveProfile,
+} from './steps';
 import type { AppState } from './types';
 
 export const DASHBOARD_STATES: AppState[] = [
@@ -155,6 +161,18 @@ export const DASHBOARD_STATES: AppState[] = [
     parameters: { scenario: 'advice' },
     steps: [openDashboard('Ida')],
     expectedText: 'Medicine has been needed',
+    isScreenshotOnly: true,
+  },
+  {
+    name: 'overdose',
+    steps: [
+      openDashboard('Mia'),
+      pressControl('Log dose of ibuprofen'),
+      fillField('Amount in ml', '40'),
+      pressControl('Save dose'),
+      pressControl('Log anyway'),
+    ],
+    expectedText: 'Mia may have had too much',
     isScreenshotOnly: true,
   },
 ];

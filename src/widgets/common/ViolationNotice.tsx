@@ -13,6 +13,7 @@ export function ViolationNotice({ name, severity }: Props): ReactElement {
     <Notice
       isAnnounced
       tone="danger"
+      isUrgent={severity === 'urgent'}
       icon={severity === 'urgent' ? 'phone' : 'triangle-alert'}
       title={t(`${severity}.title`, { name })}
       message={t(`${severity}.message`, { name })}

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useDeviceLocale } from '../../features/store';
 import { formatDrugName, formatInlineDrugName } from '../../shared/format';
 import type { Drug, Profile } from '../../shared/schemas';
 import { createStyles, radii, spacing, useTheme } from '../../shared/theme';
-import { Row, Text, Touchable } from '../../shared/ui';
+import { Icon, Row, Text, Touchable } from '../../shared/ui';
 import { useEntrySheets } from '../entry/useEntrySheets';
 import { useMedicationState } from './useMedicationState';
 
@@ -49,6 +50,12 @@ export function DrugPill({ profile, drug }: Props): ReactElement | null {
             duration: wait?.duration,
           })}
         </Text>
+        {/* A grey pill would otherwise look like a label. */}
+        {availability === 'unused' && (
+          <View style={styles.addIcon}>
+            <Icon name="plus" size={16} color="accent" />
+          </View>
+        )}
         {wait && (
           <Text variant="caption" color={tone}>
             {t('availability.time', { time: wait.time })}
@@ -67,10 +74,10 @@ export function DrugPill({ profile, drug }: Props): ReactElement | null {
 const useStyles = createStyles(({ isLargeText }) => ({
   pill: {
     ...(!isLargeText && { flex: 1 }),
-
     paddingHorizontal: spacing.md,
     paddingVertical: 10,
     borderRadius: radii.control,
   },
+  addIcon: { alignSelf: 'center', marginLeft: 'auto' },
   status: { alignItems: 'baseline' },
 }));
