@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import { Children, type ReactElement, type Ref } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
 import { bindUnits } from '../format';
@@ -55,7 +55,9 @@ export function Text({
         style,
       ]}
     >
-      {typeof children === 'string' ? bindUnits(children) : children}
+      {Children.map(children, child =>
+        typeof child === 'string' ? bindUnits(child) : child,
+      )}
     </NativeText>
   );
 }
