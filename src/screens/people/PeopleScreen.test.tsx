@@ -4,6 +4,7 @@ import {
   createDose,
   createEpisode,
   createProfile,
+  createTemperature,
 } from '../../testing/fixtures';
 import { press, renderApp, typeText } from '../../testing/renderApp';
 
@@ -46,6 +47,17 @@ test('a card counts down without an active episode', async () => {
       name: 'Log paracetamol for Mia, next dose allowed in 2 hours. At 14:00',
     }),
   ).toBeOnTheScreen();
+});
+
+test('a card shows urgent advice for a baby whose band is normal', async () => {
+  await renderApp({
+    records: {
+      profiles: [createProfile({ birthDate: '2026-12-01', weightKg: 4.5 })],
+      episodes: [createEpisode()],
+      temperatures: [createTemperature({ celsius: 35.7 })],
+    },
+  });
+  expect(screen.getByText(/^Get medical help now/)).toBeOnTheScreen();
 });
 
 test('the unwell are listed first', async () => {

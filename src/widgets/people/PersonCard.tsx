@@ -27,6 +27,7 @@ import { useDayFormatter } from '../common/useDayFormatter';
 import { InactiveEpisodeNotice } from '../dashboard/InactiveEpisodeNotice';
 import { DrugPill } from '../medication/DrugPill';
 import { TemperatureShortcut } from './TemperatureShortcut';
+import { UrgentAdvice } from './UrgentAdvice';
 
 function LastReadingText({ latest }: { latest: TemperatureEntry }): string {
   const { t } = useTranslation('people');
@@ -89,6 +90,7 @@ export const PersonCard = memo(function ProfileCard({
             : t('card.noEpisode')}
           {latest && <LastReadingText latest={latest} />}
         </Text>
+        {latest && <UrgentAdvice profile={profile} latest={latest} />}
         <Row stacking="stretch" style={styles.pills}>
           {DRUGS.map(drug => (
             <DrugPill key={drug} profile={profile} drug={drug} />
