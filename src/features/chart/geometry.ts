@@ -24,6 +24,8 @@ const MARKER_FONT_SIZE_EM = 0.88;
 const LANE_GAP = 6;
 const TIME_AXIS_HEIGHT_EM = 1.8;
 const POINT_RADIUS = { min: 1.5, max: 4.5 };
+/** The radius of the ring around a selected point. */
+const PEAK_LABEL_CLEARANCE = 9;
 
 const createPath = line<ChartPoint | null>()
   .defined(point => point !== null)
@@ -69,7 +71,7 @@ function computePeakLabel(
   const text = formatTemperatureValue(peakPoint.temperature, unit);
   const center = {
     x: clampCenter(peakPoint.x, estimateTextWidth(text, fontSize) + 4, plot),
-    y: peakPoint.y - POINT_RADIUS.max - fontSize * 0.7,
+    y: peakPoint.y - PEAK_LABEL_CLEARANCE - fontSize * 0.6,
   };
   return { ...createLabel(text, center, fontSize), band: peakPoint.band };
 }

@@ -18,7 +18,7 @@ const MIN_DOMAIN_CELSIUS = [37, 40];
 const TICK_STEPS = [1, 2, 5];
 const MIN_TICK_SPACING_EM = 1.6;
 /** Room above the highest reading for the peak label. */
-const TOP_PADDING_EM = 1.7;
+const TOP_PADDING_EM = 2;
 const BOTTOM_PADDING_EM = 0.9;
 
 type AxisInput = {

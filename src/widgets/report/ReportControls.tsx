@@ -19,6 +19,7 @@ import type { ReportSelection } from './useReportSelection';
 
 /** Narrower fields wrap their text, so they move to their own line. */
 const MIN_FIELD_WIDTH = 170;
+const PERSON_FIELD_WIDTH = 140;
 
 type Props = { profile: Profile; selection: ReportSelection };
 
@@ -146,8 +147,9 @@ export function ReportControls({ profile, selection }: Props): ReactElement {
 
 const useStyles = createStyles(({ isLargeText }) => ({
   controls: { gap: spacing.sm },
-  person: { maxWidth: '100%' },
-  mode: { flexGrow: 1, minWidth: MIN_FIELD_WIDTH },
+  // Without a basis, Yoga gives a view with a growing child the whole line.
+  person: isLargeText ? {} : { flexGrow: 1, flexBasis: PERSON_FIELD_WIDTH },
+  mode: isLargeText ? {} : { flexGrow: 1, flexBasis: MIN_FIELD_WIDTH },
   dates: { alignItems: 'flex-start' },
   date: { flexGrow: 1, flexBasis: isLargeText ? '100%' : MIN_FIELD_WIDTH },
 }));
