@@ -1,8 +1,7 @@
-import { Children, type ReactElement, type Ref } from 'react';
+import { Children, type ReactElement, type ReactNode, type Ref } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
 import { bindUnits } from '../format';
-
 import {
   type FontWeightName,
   getFittingScale,
@@ -25,6 +24,10 @@ type Props = TextProps & {
   /** Equal-width digits, for values that change in place or line up in a column. */
   isTabular?: boolean;
 };
+
+function bindChildUnits(child: ReactNode): ReactNode {
+  return typeof child === 'string' ? bindUnits(child) : child;
+}
 
 export function Text({
   variant = 'text',
@@ -55,9 +58,9 @@ export function Text({
         style,
       ]}
     >
-      {Children.map(children, child =>
-        typeof child === 'string' ? bindUnits(child) : child,
-      )}
+      {Array.isArray(children)
+        ? Children.map(children, bindChildUnits)
+        : bindChildUnits(children)}
     </NativeText>
   );
 }
