@@ -1,2 +1,3 @@
 export * from './applyProfileEdits';
+export * from './createProfileResolver';
 export * from './profileForm';

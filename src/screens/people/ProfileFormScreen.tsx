@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useRef, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
@@ -6,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import {
-  createProfileFormSchema,
   createProfileFormValues,
+  createProfileResolver,
 } from '../../features/profileForm';
 import {
   deleteProfile,
@@ -58,9 +57,7 @@ export function ProfileFormScreen({
 
   const form = useForm({
     defaultValues: createProfileFormValues(profile, useSettings().weightUnit),
-    resolver: zodResolver(
-      createProfileFormSchema(useLocalDate(), otherProfiles),
-    ),
+    resolver: createProfileResolver(useLocalDate(), otherProfiles),
   });
 
   usePreventRemove(form.formState.isDirty, async ({ data }) => {
