@@ -21,6 +21,8 @@ export async function openReportTab(page: Page): Promise<Page> {
   await press(page, 'Share or print PDF');
   const tab = await tabPromise;
   await tab.getByRole('heading', { level: 1 }).waitFor();
+  // A long table is still being parsed when the heading appears.
+  await tab.waitForFunction(() => document.readyState === 'complete');
   return tab;
 }
 
