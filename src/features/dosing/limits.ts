@@ -43,6 +43,16 @@ export function needsLimitsChoice(
   );
 }
 
+/** Until the choice of limits is made, the lower, weight-based ones apply. */
+export function applyDefaultLimitsChoice<P extends DosingProfile>(
+  profile: P,
+  localDate: string,
+): P {
+  return needsLimitsChoice(profile, localDate)
+    ? { ...profile, isAdultOverride: false }
+    : profile;
+}
+
 export function findContraindication({
   profile,
   drug,

@@ -32,3 +32,29 @@ test('one dose of twice the present limit is urgent', () => {
     'urgent',
   );
 });
+
+test.each([
+  [null, 'urgent'],
+  [false, 'urgent'],
+  [true, 'none'],
+])(
+  '4000 mg at 13 years and 42 kg with isAdultOverride %s is %s',
+  (isAdultOverride, expectedSeverity) => {
+    const doses = ['06:00', '10:00', '14:00', '18:00'].map(time =>
+      createDoseAt(time, 1000),
+    );
+
+    expect(
+      findWorstSeverity({
+        profile: createProfile({
+          birthDate: '2014-01-01',
+          weightKg: 42,
+          isAdultOverride,
+        }),
+        localDate: '2027-01-12',
+        candidateDoses: doses,
+        doses,
+      }),
+    ).toBe(expectedSeverity);
+  },
+);

@@ -1,4 +1,5 @@
 import { assessDose } from './assessment';
+import { applyDefaultLimitsChoice } from './limits';
 import type { DoseRecord, DosingProfile } from './types';
 
 /** `urgent` is an overdose that needs a doctor or poison line now. */
@@ -24,7 +25,7 @@ export function findWorstSeverity({
 }: Input): ViolationSeverity {
   const assessments = candidateDoses.map(candidateDose =>
     assessDose({
-      profile,
+      profile: applyDefaultLimitsChoice(profile, localDate),
       localDate,
       candidateDose,
       drug: candidateDose.drug,

@@ -3,10 +3,10 @@ import { shallowEqual } from 'react-redux';
 import { DAY_MS } from '../../../shared/datetime';
 import type { Drug, Product } from '../../../shared/schemas';
 import {
+  applyDefaultLimitsChoice,
   calculateDoseStatus,
   type DoseStatus,
   findPreselectedProduct,
-  needsLimitsChoice,
 } from '../../dosing';
 import { getEntriesBetween } from '../records/entryTimes';
 import { findLastDose, getDoseGroups } from '../records/queries';
@@ -64,14 +64,12 @@ export function selectPreselectedProduct(
   return profile ? findPreselectedProduct(profile, drug, state.products) : null;
 }
 
-/** The profile that waits are calculated for. Until the choice of limits is made, the lower ones apply, since users measure the dose that the tile shows. */
+/** The profile that tiles and reminders are calculated for. Users measure the dose that a tile shows before any question is asked. */
 export const selectDosingProfile = createKeyedSelector((profileId: string) =>
   createStableSelector(
     [state => selectProfileById(state, profileId), selectLocalDate],
     (profile, localDate) =>
-      profile && needsLimitsChoice(profile, localDate)
-        ? { ...profile, isAdultOverride: false }
-        : profile,
+      profile && applyDefaultLimitsChoice(profile, localDate),
   ),
 );
 
