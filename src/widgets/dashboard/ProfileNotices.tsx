@@ -6,7 +6,6 @@ import { selectAvailability } from '../../features/people';
 import {
   confirmWeight,
   selectNowMs,
-  updateProfile,
   useAppDispatch,
   useAppSelector,
   useLocalDate,
@@ -16,7 +15,7 @@ import { formatWeight } from '../../shared/format';
 import { DRUGS, type Profile } from '../../shared/schemas';
 import { Button, Notice } from '../../shared/ui';
 import { useDayFormatter } from '../common/useDayFormatter';
-import { useLimitsQuestion } from '../profile/useLimitsQuestion';
+import { useLimitsChoice } from '../profile/useLimitsChoice';
 
 type Props = { profile: Profile; onEditProfile: () => void };
 
@@ -30,7 +29,7 @@ export function ProfileNotices({
   const today = useLocalDate();
   const { weightUnit } = useSettings();
   const formatDayOf = useDayFormatter();
-  const askLimits = useLimitsQuestion();
+  const ensureLimitsChoice = useLimitsChoice();
   const hasClockSkew = useAppSelector(state =>
     DRUGS.some(
       drug => selectAvailability(state, profile.id, drug) === 'clockSkew',
@@ -39,13 +38,6 @@ export function ProfileNotices({
   const hasStaleWeight = useAppSelector(state =>
     isWeightStale(profile, selectNowMs(state), today),
   );
-
-  async function chooseLimits(): Promise<void> {
-    const isAdultOverride = await askLimits(profile);
-    if (isAdultOverride !== undefined) {
-      dispatch(updateProfile(profile.id, { isAdultOverride }));
-    }
-  }
 
   return (
     <>
@@ -91,7 +83,7 @@ export function ProfileNotices({
             <Button
               variant="surface"
               title={t('limitsChoice.choose')}
-              onPress={chooseLimits}
+              onPress={() => ensureLimitsChoice(profile.id)}
             />
           }
         />

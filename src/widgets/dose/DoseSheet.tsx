@@ -16,11 +16,11 @@ import { EditActions } from '../entry/EditActions';
 import { EntrySheetLayout } from '../entry/EntrySheetLayout';
 import { TimeAndNoteFields } from '../entry/TimeAndNoteFields';
 import { useEntryForm } from '../entry/useEntryForm';
+import { useLimitsChoice } from '../profile/useLimitsChoice';
 import { AmountCard } from './AmountCard';
 import { DoseCalculation } from './DoseCalculation';
 import { DoseNotices } from './DoseNotices';
 import { ProductField } from './ProductField';
-import { useLimitsChoice } from './useLimitsChoice';
 import { useSaveDose } from './useSaveDose';
 import { hasVomitedPrefix, VomitedChip } from './VomitedChip';
 

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import type { DoseSheetRequest } from '../../features/doseForm';
 import { useSheets } from '../../shared/ui';
 import { DoseSheet } from '../dose/DoseSheet';
-import { useLimitsChoice } from '../dose/useLimitsChoice';
+import { useLimitsChoice } from '../profile/useLimitsChoice';
 import {
   TemperatureSheet,
   type TemperatureSheetRequest,

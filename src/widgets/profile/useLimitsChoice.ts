@@ -7,7 +7,7 @@ import {
   updateProfile,
   useAppStore,
 } from '../../features/store';
-import { useLimitsQuestion } from '../profile/useLimitsQuestion';
+import { useLimitsQuestion } from './useLimitsQuestion';
 
 /**
  * Returns a function that asks which limits to use if the profile needs that choice, and stores the answer.
