@@ -34,9 +34,24 @@ export const SOURCES = [
     id: 'pharmacyNetwork',
     url: 'https://pharmacy-network.co.uk/otc/advising-pharmacy-customers-on-children-fever-calpol/when-to-refer-366805',
   },
-  { id: 'feverAdvice', url: 'https://asoppcn.com/?p=766' },
+  {
+    id: 'rayleigh',
+    url: 'https://rayleighanddistrictpcn.nhs.uk/local-support-advice/childrens-health-matters/what-to-do-if-your-child-has-a-fever',
+  },
   {
     id: 'singleCare',
     url: 'https://www.singlecare.com/prescription/infants-ibuprofen/dosage',
+  },
+  {
+    id: 'nhsParacetamol',
+    url: 'https://www.nhs.uk/medicines/paracetamol-for-adults/how-and-when-to-take-paracetamol-for-adults/',
+  },
+  {
+    id: 'nhsIbuprofen',
+    url: 'https://nhs.uk/medicines/ibuprofen-for-adults/how-and-when-to-take-ibuprofen',
+  },
+  {
+    id: 'meningitis',
+    url: 'https://www.meningitis.org/meningitis/safety-netting-resources-hub',
   },
 ] as const;
