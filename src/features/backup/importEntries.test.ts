@@ -10,7 +10,14 @@ import {
   createStoreHarness,
   toDoseInput,
 } from '../../testing/storeHarness';
-import { deleteDose, editDose, endEpisode, updateEpisodeNote } from '../store';
+import {
+  deleteDose,
+  deleteEpisode,
+  editDose,
+  endEpisode,
+  resetEpisode,
+  updateEpisodeNote,
+} from '../store';
 import { isEmptySummary } from '.';
 
 const getEpisodes = phone => phone.getCollections().episodes;
@@ -152,6 +159,49 @@ describe('a dose on both phones', () => {
     ]);
     expect(phone.getDoses(profileId)).toEqual([]);
   });
+});
+
+describe('an episode whose only entry was moved on one phone', () => {
+  function moveOnlyDose() {
+    const phones = createSyncedPhones();
+    const { phone, dose } = phones;
+    changeDose(phone, dose, phone.addChild({ name: 'Leo' }), 11);
+    return phones;
+  }
+
+  it("does not come back from the other phone's file", () => {
+    const { phone, otherPhone, profileId } = moveOnlyDose();
+    sendFile(otherPhone, phone);
+    expect(phone.getActiveEpisode(profileId)).toBeUndefined();
+  });
+
+  it('is removed on the other phone', () => {
+    const { phone, otherPhone, profileId } = moveOnlyDose();
+    sendFile(phone, otherPhone);
+    expect(otherPhone.getActiveEpisode(profileId)).toBeUndefined();
+  });
+
+  it('stays on the other phone if it has a note there', () => {
+    const { phone, otherPhone, profileId, dose } = moveOnlyDose();
+    otherPhone.dispatch(updateEpisodeNote(dose.episodeId, 'Sore throat'));
+    sendFile(phone, otherPhone);
+    expect(otherPhone.getActiveEpisode(profileId).note).toBe('Sore throat');
+  });
+
+  it('comes back with an entry that only the other phone has', () => {
+    const { phone, otherPhone, profileId, dose } = moveOnlyDose();
+    otherPhone.logTemperatureAt(profileId, 9);
+    sendFile(otherPhone, phone);
+    expect(phone.getActiveEpisode(profileId).id).toBe(dose.episodeId);
+  });
+});
+
+it('keeps a reset episode that the file does not have', () => {
+  const { phone, otherPhone, profileId, dose } = createSyncedPhones();
+  phone.dispatch(resetEpisode(dose.episodeId));
+  otherPhone.dispatch(deleteEpisode(dose.episodeId));
+  sendFile(otherPhone, phone);
+  expect(phone.getActiveEpisode(profileId).id).toBe(dose.episodeId);
 });
 
 describe('an episode ended on one phone', () => {

@@ -18,9 +18,9 @@ export type EpisodeBounds = Partial<Pick<Episode, 'startedAt' | 'endedAt'>>;
 export type EntryChange<E extends Entry> = {
   previous?: E;
   next?: E;
-  /** A new episode that `next` belongs to. */
+  /** A new or restored episode that `next` belongs to. */
   startedEpisode?: Episode;
-  /** An episode to remove if the change leaves it empty. */
+  /** An episode to remove if the change leaves it without entries and note. */
   discardedEpisodeId?: string;
   /** The start or end that the episode of `previous` gets back, as far as its entries allow. */
   restoredBounds?: EpisodeBounds;

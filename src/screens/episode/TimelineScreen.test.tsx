@@ -202,6 +202,34 @@ test('the screen goes back when an undo removes its episode', async () => {
   ).toBeOnTheScreen();
 });
 
+describe('moving the only entry to another person', () => {
+  async function moveOnlyDose() {
+    await openTimeline({
+      profiles: [
+        createProfile(),
+        createProfile({ id: 'profile-2', name: 'Leo' }),
+      ],
+      temperatures: [],
+    });
+    await press(DOSE_ROW);
+    await press('Change person');
+    await press(/^Leo/, 'radio');
+    await press('Save dose');
+  }
+
+  test('goes back to a Dashboard without an episode', async () => {
+    await moveOnlyDose();
+    expect(screen.getByText('No active episode')).toBeOnTheScreen();
+  });
+
+  test('can be undone from the Dashboard', async () => {
+    await moveOnlyDose();
+    await press('Undo');
+    await press('Timeline');
+    expect(getRowLabels()).toEqual([DOSE_ROW]);
+  });
+});
+
 test('Report opens the report of the episode', async () => {
   await openTimeline();
   await press('Report');

@@ -83,7 +83,26 @@ function renameConflictingEpisodes(
 }
 
 /**
- * Adds `incomingCollections` to `local` and deletes nothing, in time linear in the entries.
+ * For an `episode` that has no entries after the merge. If only one side has it, and had
+ * entries in it, the other side has moved them all, so only a local note keeps it.
+ */
+function keepsEmptyEpisode(
+  local: CollectionsIndex,
+  incoming: CollectionsIndex,
+  { id, note }: Episode,
+): boolean {
+  if (!local.episodesById.has(id)) {
+    return !incoming.entriesByEpisodeId.has(id);
+  }
+  return (
+    incoming.episodesById.has(id) ||
+    !local.entriesByEpisodeId.has(id) ||
+    note !== null
+  );
+}
+
+/**
+ * Adds `incomingCollections` to `local` and deletes no entry, in time linear in the entries.
  * `localProfileIds` is the result of `matchProfiles`. docs/backup-format.md lists the rules.
  */
 export function mergeCollections(
@@ -120,15 +139,14 @@ export function mergeCollections(
   const doses = mergeKind(local.doses, incoming.doses);
   const temperatures = mergeKind(local.temperatures, incoming.temperatures);
 
-  // An incoming episode whose entries are all in local episodes would arrive empty.
   const usedEpisodeIds = new Set(
     [...doses, ...temperatures].map(entry => entry.episodeId),
   );
-  const isNeeded = ({ id }: Episode): boolean =>
-    local.episodesById.has(id) ||
-    usedEpisodeIds.has(id) ||
-    !incoming.entriesByEpisodeId.has(id);
-  const episodes = [...episodesById.values()].filter(isNeeded);
+  const episodes = [...episodesById.values()].filter(
+    episode =>
+      usedEpisodeIds.has(episode.id) ||
+      keepsEmptyEpisode(local, incoming, episode),
+  );
 
   const products = mergeProducts(local.products, incoming.products);
   return {

@@ -22,6 +22,7 @@ import {
 } from './doseProducts';
 import {
   assignActiveEpisode,
+  findSourceEpisodeId,
   invertEntryChange,
   reassignEpisode,
 } from './entryChanges';
@@ -130,6 +131,7 @@ export function editDose(
         previous,
         next,
         startedEpisode,
+        discardedEpisodeId: findSourceEpisodeId(previous, next),
         savedProduct,
         preselections,
       }),

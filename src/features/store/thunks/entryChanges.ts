@@ -64,6 +64,31 @@ export function reassignEpisode(
   };
 }
 
+/** The id of the episode that an edit takes `previous` out of. */
+export function findSourceEpisodeId(
+  previous: Entry | undefined,
+  next: Entry,
+): string | undefined {
+  return previous?.episodeId === next.episodeId
+    ? undefined
+    : previous?.episodeId;
+}
+
+/** Restores the episode that a move discarded, unless its person would then have two active ones. */
+function restoreDiscardedEpisode(
+  { discardedEpisodeId }: EntryChange<Entry>,
+  stateBefore: RootState,
+  state: RootState,
+): EpisodeAssignment | undefined {
+  if (!discardedEpisodeId || selectEpisodeById(state, discardedEpisodeId)) {
+    return undefined;
+  }
+  const episode = selectEpisodeById(stateBefore, discardedEpisodeId)!;
+  return isActive(episode) && selectActiveEpisode(state, episode.profileId)
+    ? undefined
+    : { episodeId: episode.id, startedEpisode: episode };
+}
+
 /**
  * The bounds of `stateBefore` that `entry` has displaced and still defines. A start that
  * another entry defined is omitted, since the reducer derives it from the remaining entries.
@@ -117,9 +142,11 @@ export function invertEntryChange<E extends Entry>(
     if (!previous || !previousOwnerId) {
       return removal;
     }
-    const { episodeId, ...assignment } = dispatch(
-      reassignEpisode(previous, previousOwnerId, getEntryTime(previous)),
-    );
+    const { episodeId, ...assignment } =
+      restoreDiscardedEpisode(change, stateBefore, getState()) ??
+      dispatch(
+        reassignEpisode(previous, previousOwnerId, getEntryTime(previous)),
+      );
     const updatedAt = dispatch(createTimestamp((stored ?? previous).updatedAt));
     return {
       ...removal,

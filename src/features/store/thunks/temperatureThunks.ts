@@ -11,6 +11,7 @@ import type { AppThunk, RootState, Undo } from '../types';
 import { createTimestamp } from './deviceThunks';
 import {
   assignActiveEpisode,
+  findSourceEpisodeId,
   invertEntryChange,
   reassignEpisode,
 } from './entryChanges';
@@ -105,6 +106,7 @@ export function editTemperature(
         previous,
         next,
         startedEpisode,
+        discardedEpisodeId: findSourceEpisodeId(previous, next),
       }),
     );
   };

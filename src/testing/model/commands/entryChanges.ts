@@ -4,6 +4,7 @@ import {
   deleteTemperature,
   type Undo,
 } from '../../../features/store';
+import { indexById } from '../../../shared/collections';
 import type { Phone } from '../createPhone';
 import { adoptProducts } from '../expected/adoption';
 import { createStampMs, findById } from '../expected/data';
@@ -11,6 +12,7 @@ import {
   applyChange,
   discardEpisodeIfEmpty,
   type ModelChange,
+  restoreEpisode,
 } from '../expected/entries';
 import type { Command, ModelEntry, StepContext } from '../types';
 import { pickEntry } from './inputs';
@@ -49,6 +51,12 @@ export function commitChange(
   };
   const createdIds = [...phone.createdIds];
   applyChange(phone, { previous, next }, before.episodes);
+  const isMove = previous && next && previous.profileId !== next.profileId;
+  const sourceEpisode =
+    isMove && findById(phone.data.episodes, previous.episodeId);
+  if (sourceEpisode) {
+    discardEpisodeIfEmpty(phone, sourceEpisode.id);
+  }
   if ((next ?? previous).kind === 'dose') {
     adoptProducts(phone);
   }
@@ -65,6 +73,9 @@ export function commitChange(
       phone.getNowMs(),
       (current ?? previous).updatedAtMs,
     );
+    if (sourceEpisode) {
+      restoreEpisode(phone, sourceEpisode);
+    }
     applyChange(
       phone,
       { previous: current, next: previous && { ...previous, updatedAtMs } },
@@ -76,12 +87,10 @@ export function commitChange(
     adoptProducts(phone, createdIds);
     if (beforeUndo === after) {
       // Nothing has changed since, so the starts, ends and preselections are restored too.
-      const { profiles, episodes, products } = before;
-      expect(phone.getCollections()).toMatchObject({
-        profiles,
-        episodes,
-        products,
-      });
+      const { profiles, episodes, products } = phone.getCollections();
+      expect(profiles).toEqual(before.profiles);
+      expect(indexById(episodes)).toEqual(indexById(before.episodes));
+      expect(products).toEqual(before.products);
     }
     return true;
   }

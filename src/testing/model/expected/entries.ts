@@ -2,7 +2,7 @@ import { selectCollections } from '../../../features/store';
 import { toTimestamp } from '../../../shared/datetime';
 import type { Episode } from '../../../shared/schemas';
 import type { Phone } from '../createPhone';
-import type { ModelEntry } from '../types';
+import type { ModelEntry, ModelEpisode } from '../types';
 import {
   findActiveEpisode,
   findById,
@@ -86,5 +86,16 @@ export function discardEpisodeIfEmpty(
   const hasEntries = data.entries.some(entry => entry.episodeId === episodeId);
   if (!hasEntries && !findById(data.episodes, episodeId)?.note) {
     data.episodes = removeById(data.episodes, episodeId);
+  }
+}
+
+/** Adds `episode` again if it was discarded, unless it would be a second active one. */
+export function restoreEpisode(phone: Phone, episode: ModelEpisode): void {
+  const { data } = phone;
+  const isSecondActive =
+    episode.status === 'active' && findActiveEpisode(data, episode.profileId);
+  if (!findById(data.episodes, episode.id) && !isSecondActive) {
+    data.episodes = [...data.episodes, episode];
+    phone.countEvent('episode restored by an undo');
   }
 }
