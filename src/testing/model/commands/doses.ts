@@ -1,5 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
-
 import * as store from '../../../features/store';
 import { DAY_MS, MINUTE_MS, truncateToMinute } from '../../../shared/datetime';
 import { DRUGS } from '../../../shared/schemas';
@@ -12,19 +10,9 @@ import {
 } from '../expected/data';
 import { calculateLimits } from '../expected/dosing';
 import type { Command, ModelDose, StepContext } from '../types';
-import {
-  commitChange,
-  createDeleteCommand,
-  openEditSheet,
-} from './entryChanges';
-import {
-  pickEntry,
-  pickNote,
-  pickOtherProfileId,
-  pickPastTimeMs,
-  pickProfile,
-  pickStrength,
-} from './inputs';
+import { commitChange, createDeleteCommand } from './entryChanges';
+import { createEditCommands, type ModelEdit } from './entryEdits';
+import { pickNote, pickPastTimeMs, pickProfile, pickStrength } from './inputs';
 
 function calculateLimitFields(
   phone: Phone,
@@ -148,48 +136,35 @@ function getEditedLimitFields(
     : calculateLimitFields(phone, edited, previous.weightKgAtDose);
 }
 
-function createEditCommand(
-  pickChanges: (context: StepContext, dose: ModelDose) => Partial<ModelDose>,
-): Command {
-  return context => {
-    const { phone } = context;
-    const entry = pickEntry(context, 'dose') as ModelDose;
-    if (!entry) {
-      return false;
-    }
-    const { original, previous } = openEditSheet(context, entry);
-    const edited = { ...entry, ...pickChanges(context, entry) };
-    const thunk = store.editDose(original, toDoseInput(edited));
-    if (isDeepStrictEqual(edited, previous)) {
-      phone.dispatch(thunk);
-      return false;
-    }
-    const affectsFlags = ['profileId', 'drug', 'timeMs', 'mg'].some(
-      key => edited[key] !== previous?.[key],
-    );
-    const next = {
-      ...edited,
-      ...getEditedLimitFields(phone, entry, edited),
-      loggedAtMs: affectsFlags
-        ? createLoggedAtMs(phone, edited)
-        : entry.loggedAtMs,
-      updatedAtMs: createStampMs(phone.getNowMs(), entry.updatedAtMs),
-    };
-    commitChange(phone, thunk, { previous, next });
-    return true;
+function deriveEditedFields(
+  phone: Phone,
+  { entry, previous, edited }: ModelEdit<ModelDose>,
+) {
+  const affectsFlags = ['profileId', 'drug', 'timeMs', 'mg'].some(
+    key => edited[key] !== previous?.[key],
+  );
+  return {
+    ...getEditedLimitFields(phone, entry, edited),
+    loggedAtMs: affectsFlags
+      ? createLoggedAtMs(phone, edited)
+      : entry.loggedAtMs,
   };
 }
 
-export const editDose = createEditCommand((context, dose) =>
-  context.random.pickItem([
-    { timeMs: pickPastTimeMs(context) },
-    { drug: context.random.pickItem(DRUGS) },
-    { note: pickNote(context.random) },
-    pickAmount(context, dose.limits.singleMaxMg),
-  ]),
+export const { edit: editDose, move: moveDose } = createEditCommands<ModelDose>(
+  {
+    kind: 'dose',
+    pickChanges: (context, dose) =>
+      context.random.pickItem([
+        { timeMs: pickPastTimeMs(context) },
+        { drug: context.random.pickItem(DRUGS) },
+        { note: pickNote(context.random) },
+        pickAmount(context, dose.limits.singleMaxMg),
+      ]),
+    createThunk: (original, edited) =>
+      store.editDose(original, toDoseInput(edited)),
+    deriveFields: deriveEditedFields,
+  },
 );
-export const moveDose = createEditCommand((context, dose) => ({
-  profileId: pickOtherProfileId(context, dose),
-}));
 
 export const deleteDose = createDeleteCommand('dose');

@@ -14,13 +14,13 @@ import {
   type ModelChange,
   restoreEpisode,
 } from '../expected/entries';
-import type { Command, ModelEntry, StepContext } from '../types';
+import type { Command, ModelEntry } from '../types';
 import { pickEntry } from './inputs';
 
 const MAX_UNDO_COUNT = 4;
 
 /** The entry as a screen would pass it to a thunk. */
-function getStoredEntry(phone: Phone, { id, kind }: ModelEntry) {
+export function getStoredEntry(phone: Phone, { id, kind }: ModelEntry) {
   const { doses, temperatures } = phone.getCollections();
   return findById(kind === 'dose' ? doses : temperatures, id);
 }
@@ -97,7 +97,7 @@ export function commitChange(
   phone.undos.push({ undo, revertModel });
 }
 
-function deleteEntry(phone: Phone, previous: ModelEntry): void {
+export function deleteEntry(phone: Phone, previous: ModelEntry): void {
   const createThunk = previous.kind === 'dose' ? deleteDose : deleteTemperature;
   commitChange(phone, createThunk(getStoredEntry(phone, previous)), {
     previous,
@@ -112,20 +112,6 @@ export function createDeleteCommand(kind: ModelEntry['kind']): Command {
     }
     return Boolean(entry);
   };
-}
-
-/** `original` is what the sheet holds. Sometimes the entry is deleted under the sheet, and `previous` is `undefined`. */
-export function openEditSheet(
-  { phone, random }: StepContext,
-  entry: ModelEntry,
-) {
-  const original = getStoredEntry(phone, entry);
-  if (random.pickBoolean(90)) {
-    return { original, previous: entry };
-  }
-  deleteEntry(phone, entry);
-  phone.countEvent('entry deleted under its sheet');
-  return { original, previous: undefined };
 }
 
 /** Runs a recent undo, in any order. One that has run or is cancelled must change nothing. */

@@ -1,20 +1,8 @@
-import { isDeepStrictEqual } from 'node:util';
-
 import * as store from '../../../features/store';
-import { createStampMs } from '../expected/data';
 import type { Command, ModelTemperature, StepContext } from '../types';
-import {
-  commitChange,
-  createDeleteCommand,
-  openEditSheet,
-} from './entryChanges';
-import {
-  pickEntry,
-  pickNote,
-  pickOtherProfileId,
-  pickPastTimeMs,
-  pickProfile,
-} from './inputs';
+import { commitChange, createDeleteCommand } from './entryChanges';
+import { createEditCommands } from './entryEdits';
+import { pickNote, pickPastTimeMs, pickProfile } from './inputs';
 
 const READINGS = [
   { celsius: 34, enteredFahrenheit: null },
@@ -55,40 +43,17 @@ export const logTemperature = createLogCommand(({ phone }) =>
 );
 export const logBackdatedTemperature = createLogCommand(pickPastTimeMs);
 
-function createEditCommand(
-  pickChanges: (
-    context: StepContext,
-    entry: ModelTemperature,
-  ) => Partial<ModelTemperature>,
-): Command {
-  return context => {
-    const { phone } = context;
-    const entry = pickEntry(context, 'temperature') as ModelTemperature;
-    if (!entry) {
-      return false;
-    }
-    const { original, previous } = openEditSheet(context, entry);
-    const edited = { ...entry, ...pickChanges(context, entry) };
-    const thunk = store.editTemperature(original, toInput(edited));
-    if (isDeepStrictEqual(edited, previous)) {
-      phone.dispatch(thunk);
-      return false;
-    }
-    const updatedAtMs = createStampMs(phone.getNowMs(), entry.updatedAtMs);
-    commitChange(phone, thunk, { previous, next: { ...edited, updatedAtMs } });
-    return true;
-  };
-}
-
-export const editTemperature = createEditCommand(context =>
-  context.random.pickItem([
-    { timeMs: pickPastTimeMs(context) },
-    { note: pickNote(context.random) },
-    context.random.pickItem(READINGS),
-  ]),
-);
-export const moveTemperature = createEditCommand((context, entry) => ({
-  profileId: pickOtherProfileId(context, entry),
-}));
+export const { edit: editTemperature, move: moveTemperature } =
+  createEditCommands<ModelTemperature>({
+    kind: 'temperature',
+    pickChanges: context =>
+      context.random.pickItem([
+        { timeMs: pickPastTimeMs(context) },
+        { note: pickNote(context.random) },
+        context.random.pickItem(READINGS),
+      ]),
+    createThunk: (original, edited) =>
+      store.editTemperature(original, toInput(edited)),
+  });
 
 export const deleteTemperature = createDeleteCommand('temperature');
