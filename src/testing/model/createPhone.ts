@@ -7,6 +7,7 @@ import {
 } from '../../features/store';
 import { truncateToMinute } from '../../shared/datetime';
 import { LONDON_LOCALE } from '../fixtures';
+import { createSchedulerProxy } from './device/createSchedulerProxy';
 import { launchApp } from './device/launchApp';
 import { type ListedReminder, listReminders } from './device/listReminders';
 import { createEmptyData } from './expected/data';
@@ -56,6 +57,7 @@ export function createPhone({ name, referenceClock, countEvent }: Options) {
     countEvent,
     storage,
     reminderScheduler,
+    schedulerProxy: createSchedulerProxy(reminderScheduler),
     clockOffsetMs: 0,
     timeZone: LONDON_LOCALE.timeZone,
     app: null as ReturnType<typeof launchApp>,
@@ -106,7 +108,7 @@ export function createPhone({ name, referenceClock, countEvent }: Options) {
         storage,
         clock,
         deviceLocale,
-        reminderScheduler,
+        reminderScheduler: phone.schedulerProxy.scheduler,
         createId,
       });
       await phone.waitUntilIdle();

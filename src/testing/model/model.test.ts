@@ -1,4 +1,5 @@
 import { COMMANDS } from './commands';
+import { SchedulerFaultError } from './device/createSchedulerProxy';
 import { runSequence } from './runSequence';
 
 const SEQUENCE_STEP_COUNT = 400;
@@ -7,6 +8,16 @@ const TIMEOUT_PER_STEP_MS = 200;
 
 const seed = Number(process.env.MODEL_SEED ?? 1);
 const stepCount = Number(process.env.MODEL_STEP_COUNT ?? DEFAULT_STEP_COUNT);
+
+// The reconciler logs each injected failure. Other warnings are still printed.
+beforeAll(() => {
+  const printWarning = console.warn;
+  jest.spyOn(console, 'warn').mockImplementation((...args) => {
+    if (!args.some(value => value instanceof SchedulerFaultError)) {
+      printWarning(...args);
+    }
+  });
+});
 
 test(
   `the app agrees with the model through ${stepCount} random steps from seed ${seed}`,

@@ -9,6 +9,7 @@ import {
   checkCorruptCopies,
   checkSavedData,
   checkStorageNotice,
+  createStorageSnapshot,
 } from './checks/storage';
 import { COMMAND_WEIGHTS, COMMANDS } from './commands';
 import { createPhone } from './createPhone';
@@ -32,6 +33,7 @@ async function runStep(
   context: StepContext,
 ): Promise<boolean> {
   const { phone, random } = context;
+  const previousStorage = createStorageSnapshot(phone);
   phone.referenceClock.nowMs += random.pickInteger(1, MAX_STEP_DURATION_MS);
   phone.dispatch(refreshDevice());
   await phone.waitUntilIdle();
@@ -53,7 +55,9 @@ async function runStep(
   }
   checkStorageNotice(phone);
   checkCorruptCopies(phone);
-  await checkSavedData(phone);
+  if (!isDeepStrictEqual(createStorageSnapshot(phone), previousStorage)) {
+    await checkSavedData(phone);
+  }
   return tookEffect;
 }
 

@@ -8,36 +8,54 @@ import { areEarlierDosesUnknown } from '../expected/storage';
 import { listExpectedTiles } from './dosing';
 import { expectEqual } from './records';
 
+function serializeReminders(reminders: ListedReminder[]): string[] {
+  return reminders
+    .map(
+      ({ profileId, drug, fireAtMs, title }) =>
+        `${profileId} ${drug} ${fireAtMs} ${title}`,
+    )
+    .sort();
+}
+
 function expectSameReminders(
   actual: ListedReminder[],
   expected: ListedReminder[],
 ): void {
-  const serializeReminders = (reminders: ListedReminder[]) =>
-    reminders
-      .map(
-        ({ profileId, drug, fireAtMs, title }) =>
-          `${profileId} ${drug} ${fireAtMs} ${title}`,
-      )
-      .sort();
   expectEqual(serializeReminders(actual), serializeReminders(expected));
 }
 
-/** The reminders are left alone, except those that a recent dose of their drug could make early. */
-function checkRemindersKept(phone: Phone, actual: ListedReminder[]): void {
-  const recentDrugs = phone.data.entries
-    .filter(({ timeMs }) => timeMs > phone.getMinuteMs() - DAY_MS)
-    .map(entry => entry.drug);
-  expectSameReminders(
-    actual,
-    phone.previousReminders.filter(({ drug }) => !recentDrugs.includes(drug)),
+/** Compares no title, since a delivered reminder keeps the name that it was shown with. */
+function expectAllowedReminders(
+  actual: ListedReminder[],
+  allowedReminders: ListedReminder[],
+): void {
+  const invalidReminders = actual.filter(
+    ({ profileId, drug, fireAtMs }) =>
+      !allowedReminders.some(
+        allowed =>
+          allowed.profileId === profileId &&
+          allowed.drug === drug &&
+          allowed.fireAtMs === fireAtMs,
+      ),
+  );
+  expectEqual(
+    { invalidReminders, allowedReminders },
+    { invalidReminders: [], allowedReminders },
   );
 }
 
-function checkRemindersMatchTiles(
-  phone: Phone,
-  actual: ListedReminder[],
-): void {
-  const validReminders = listExpectedTiles(phone)
+/** The reminders are left alone, except those that a recent dose of their drug could make early. */
+function listKeptReminders(phone: Phone): ListedReminder[] {
+  const recentDrugs = phone.data.entries
+    .filter(({ timeMs }) => timeMs > phone.getMinuteMs() - DAY_MS)
+    .map(entry => entry.drug);
+  return phone.previousReminders.filter(
+    ({ drug }) => !recentDrugs.includes(drug),
+  );
+}
+
+function listTileReminders(phone: Phone): ListedReminder[] {
+  return listExpectedTiles(phone)
     .filter(
       ({ profile, drug, doses, limits }) =>
         doses.length > 0 &&
@@ -51,26 +69,17 @@ function checkRemindersMatchTiles(
       fireAtMs: findWaitEndMs(doses, limits),
       title: profile.name,
     }));
-  const invalidReminders = actual.filter(
-    ({ profileId, drug, fireAtMs }) =>
-      !validReminders.some(
-        valid =>
-          valid.profileId === profileId &&
-          valid.drug === drug &&
-          valid.fireAtMs === fireAtMs,
-      ),
-  );
-  expectEqual(
-    { invalidReminders, validReminders },
-    { invalidReminders: [], validReminders },
-  );
+}
 
+function checkRemindersMatchTiles(
+  phone: Phone,
+  actual: ListedReminder[],
+  expected: ListedReminder[],
+): void {
+  expectAllowedReminders(actual, expected);
   const isPending = ({ fireAtMs }) => fireAtMs > phone.getNowMs();
   if (phone.reminderScheduler.permission.isGranted) {
-    expectSameReminders(
-      actual.filter(isPending),
-      validReminders.filter(isPending),
-    );
+    expectSameReminders(actual.filter(isPending), expected.filter(isPending));
   }
   actual.forEach(reminder =>
     phone.countEvent(
@@ -79,11 +88,31 @@ function checkRemindersMatchTiles(
   );
 }
 
+/** A reminder may be missing. An outdated one may stay only if the app cannot list or cancel it. */
+function checkRemindersDuringFault(
+  phone: Phone,
+  actual: ListedReminder[],
+  expected: ListedReminder[],
+): void {
+  const canCancel = phone.schedulerProxy.fault.methodName === 'schedule';
+  expectAllowedReminders(
+    actual,
+    canCancel ? expected : [...expected, ...phone.previousReminders],
+  );
+}
+
 export async function checkReminders(phone: Phone): Promise<void> {
   const actual = await listReminders(phone.reminderScheduler);
-  if (phone.unreadSinceMs !== null || areEarlierDosesUnknown(phone)) {
-    checkRemindersKept(phone, actual);
+  const areDosesUnknown =
+    phone.unreadSinceMs !== null || areEarlierDosesUnknown(phone);
+  const expected = areDosesUnknown
+    ? listKeptReminders(phone)
+    : listTileReminders(phone);
+  if (phone.schedulerProxy.fault?.hasRejected) {
+    checkRemindersDuringFault(phone, actual, expected);
+  } else if (areDosesUnknown) {
+    expectSameReminders(actual, expected);
   } else {
-    checkRemindersMatchTiles(phone, actual);
+    checkRemindersMatchTiles(phone, actual, expected);
   }
 }

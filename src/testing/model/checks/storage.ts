@@ -48,6 +48,12 @@ export function checkStorageNotice(phone: Phone): void {
   }
 }
 
+/** The inputs of `checkSavedData`, which is slow and need not run again while they are equal. */
+export function createStorageSnapshot({ storage, storageModel }: Phone) {
+  const { condition, savedData } = storageModel;
+  return { values: new Map(storage.values), condition, savedData };
+}
+
 /** A restart at this moment would load the data of the last write that succeeded. */
 export async function checkSavedData({
   storage,

@@ -5,6 +5,7 @@ import * as episodes from './episodes';
 import * as faults from './faults';
 import * as handover from './handover';
 import * as profiles from './profiles';
+import * as schedulerFaults from './schedulerFaults';
 import * as settings from './settings';
 import * as temperatures from './temperatures';
 import * as time from './time';
@@ -44,7 +45,7 @@ export const COMMAND_WEIGHTS = {
   changeSetting: 4,
   changeReminderDefault: 10,
   toggleBell: 10,
-  dismissDataLossNotice: 3,
+  dismissDataLossNotice: 6,
   deleteAllData: 1,
   importEveryone: 7,
   importOnePerson: 4,
@@ -67,6 +68,8 @@ export const COMMAND_WEIGHTS = {
   repairStorage: 24,
   tryAgain: 6,
   enterBackground: 6,
+  failScheduler: 7,
+  repairScheduler: 24,
 };
 
 export const COMMANDS: Record<keyof typeof COMMAND_WEIGHTS, Command> = {
@@ -79,4 +82,5 @@ export const COMMANDS: Record<keyof typeof COMMAND_WEIGHTS, Command> = {
   ...handover,
   ...time,
   ...faults,
+  ...schedulerFaults,
 };
