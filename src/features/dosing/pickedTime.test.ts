@@ -86,42 +86,93 @@ describe('resolvePickedTime', () => {
     ],
   ])('returns the future error for %s', (_name, picked, nowTimestamp) => {
     expect(resolveInBerlin(picked, nowTimestamp)).toEqual({
-      epochMs: null,
+      epochMs: Date.parse(`${picked.replace(' ', 'T')}+01:00`),
       error: 'future',
     });
   });
 });
 
-describe('a picker that opened at 23:30 on 12 January', () => {
-  function resolveFromInitialTime(date, time, now = '2027-01-13T09:00:00Z') {
-    const initialMs = Date.parse('2027-01-12T23:30:00Z');
-    const { epochMs } = resolvePickedTime(
+describe('a picker that opened on an earlier value', () => {
+  /** All values are `YYYY-MM-DDTHH:mm` in UTC. */
+  function resolveFromInitialTime({ initial, picked, now }) {
+    const [date, time] = picked.split('T');
+    const { epochMs, error } = resolvePickedTime(
       { date, time },
-      Date.parse(now),
-      'Europe/London',
-      initialMs,
+      Date.parse(`${now}Z`),
+      'UTC',
+      Date.parse(`${initial}Z`),
     );
-    return new Date(epochMs).toISOString().slice(0, 16);
+    return { time: new Date(epochMs).toISOString().slice(0, 16), error };
   }
 
   test.each([
     ['00:05', '2027-01-13T00:05'],
-    ['02:30', '2027-01-13T02:30'],
-    ['02:31', '2027-01-12T02:31'],
+    ['03:00', '2027-01-13T03:00'],
+    ['11:30', '2027-01-13T11:30'],
+    ['11:31', '2027-01-12T11:31'],
     ['23:00', '2027-01-12T23:00'],
-  ])('reads %s on the unchanged date as %s', (time, expected) => {
-    expect(resolveFromInitialTime('2027-01-12', time)).toBe(expected);
+  ])('reads 23:30 yesterday changed to %s as %s', (time, expected) => {
+    expect(
+      resolveFromInitialTime({
+        initial: '2027-01-12T23:30',
+        picked: `2027-01-12T${time}`,
+        now: '2027-01-13T13:00',
+      }),
+    ).toEqual({ time: expected, error: null });
+  });
+
+  test.each([
+    ['09:00', '08:00', '2027-01-05T08:00'],
+    ['09:00', '20:00', '2027-01-05T20:00'],
+    ['20:00', '08:00', '2027-01-05T08:00'],
+    ['23:30', '00:05', '2027-01-06T00:05'],
+  ])('reads %s last week changed to %s as %s', (initial, time, expected) => {
+    expect(
+      resolveFromInitialTime({
+        initial: `2027-01-05T${initial}`,
+        picked: `2027-01-05T${time}`,
+        now: '2027-01-13T13:00',
+      }).time,
+    ).toBe(expected);
+  });
+
+  test('keeps the day of 09:00 yesterday changed to 08:00', () => {
+    expect(
+      resolveFromInitialTime({
+        initial: '2027-01-12T09:00',
+        picked: '2027-01-12T08:00',
+        now: '2027-01-13T08:30',
+      }).time,
+    ).toBe('2027-01-12T08:00');
+  });
+
+  test('keeps the day of 22:00 today changed to 09:00', () => {
+    expect(
+      resolveFromInitialTime({
+        initial: '2027-01-12T22:00',
+        picked: '2027-01-12T09:00',
+        now: '2027-01-12T22:00',
+      }),
+    ).toEqual({ time: '2027-01-12T09:00', error: null });
   });
 
   test('keeps a date that was changed', () => {
-    expect(resolveFromInitialTime('2027-01-11', '00:05')).toBe(
-      '2027-01-11T00:05',
-    );
+    expect(
+      resolveFromInitialTime({
+        initial: '2027-01-13T03:00',
+        picked: '2027-01-12T03:00',
+        now: '2027-01-13T06:00',
+      }).time,
+    ).toBe('2027-01-12T03:00');
   });
 
-  test('keeps the date while that time of the next day is in the future', () => {
+  test('returns the future error for 23:30 yesterday changed to 06:10 at 06:00', () => {
     expect(
-      resolveFromInitialTime('2027-01-12', '01:00', '2027-01-13T00:30:00Z'),
-    ).toBe('2027-01-12T01:00');
+      resolveFromInitialTime({
+        initial: '2027-01-12T23:30',
+        picked: '2027-01-12T06:10',
+        now: '2027-01-13T06:00',
+      }),
+    ).toEqual({ time: '2027-01-13T06:10', error: 'future' });
   });
 });
