@@ -63,6 +63,8 @@ export function createPreviewServices(parameters: PreviewParameters): Services {
     slowPdf: () => (pdfGenerator.generatePdf = () => new Promise(() => {})),
     share: () => (faults.failsShare = true),
     permission: () => (reminderScheduler.permission.grantsOnRequest = false),
+    exactAlarms: () =>
+      (reminderScheduler.exactAlarmPermission.isGranted = false),
     pickerCrash: () =>
       (services.dateTimePicker = {
         presentation: 'inline',

@@ -11,6 +11,7 @@ export const FAULT_NAMES = [
   'slowPdf',
   'share',
   'permission',
+  'exactAlarms',
   'pickerCrash',
 ] as const;
 export type FaultName = (typeof FAULT_NAMES)[number];

@@ -6,7 +6,12 @@ import type {
 
 export type MemoryReminderScheduler = ReminderScheduler & {
   permission: { isGranted: boolean; grantsOnRequest: boolean };
-  callCounts: { requestPermission: number; openSystemSettings: number };
+  exactAlarmPermission: { isGranted: boolean };
+  callCounts: {
+    requestPermission: number;
+    openSystemSettings: number;
+    openExactAlarmSettings: number;
+  };
   pressReminder(profileId: string): void;
 };
 
@@ -17,7 +22,12 @@ export function createMemoryReminderScheduler(
   const remindersById = new Map<string, Reminder>();
   const listeners = new Set<(profileId: string) => void>();
   const permission = { isGranted: false, grantsOnRequest: true };
-  const callCounts = { requestPermission: 0, openSystemSettings: 0 };
+  const exactAlarmPermission = { isGranted: true };
+  const callCounts = {
+    requestPermission: 0,
+    openSystemSettings: 0,
+    openExactAlarmSettings: 0,
+  };
   let launchProfileId: string | null = null;
 
   const isPending = (reminder: Reminder): boolean =>
@@ -25,6 +35,7 @@ export function createMemoryReminderScheduler(
 
   return {
     permission,
+    exactAlarmPermission,
     callCounts,
     hasPermission: async () => permission.isGranted,
     async requestPermission() {
@@ -34,6 +45,10 @@ export function createMemoryReminderScheduler(
     },
     async openSystemSettings() {
       callCounts.openSystemSettings += 1;
+    },
+    hasExactAlarmPermission: async () => exactAlarmPermission.isGranted,
+    async openExactAlarmSettings() {
+      callCounts.openExactAlarmSettings += 1;
     },
     listPending: async () => [...remindersById.values()].filter(isPending),
     listDelivered: async () =>

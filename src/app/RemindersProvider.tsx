@@ -11,14 +11,16 @@ import { createReconciler, RemindersContext } from '../features/reminders';
 import { useAppStore } from '../features/store';
 import { scheduleAfterFrame } from '../shared/async';
 import { useServices } from '../shared/services';
+import { useExactAlarmPermission } from './useExactAlarmPermission';
 
 type Props = { children: ReactNode };
 
-/** Keeps the scheduled reminders in agreement with the store, and tracks the notification permission. */
+/** Keeps the scheduled reminders in agreement with the store, and tracks their permissions. */
 export function RemindersProvider({ children }: Props): ReactElement {
   const store = useAppStore();
   const { clock, reminderScheduler } = useServices();
   const [hasPermission, setHasPermission] = useState(false);
+  const hasExactAlarmPermission = useExactAlarmPermission();
   const [{ reconcile, subscribeToStore }] = useState(() =>
     createReconciler({
       store,
@@ -41,8 +43,8 @@ export function RemindersProvider({ children }: Props): ReactElement {
   }, [reconcile, subscribeToStore]);
 
   const reminders = useMemo(
-    () => ({ hasPermission, reconcile }),
-    [hasPermission, reconcile],
+    () => ({ hasPermission, hasExactAlarmPermission, reconcile }),
+    [hasPermission, hasExactAlarmPermission, reconcile],
   );
   return <RemindersContext value={reminders}>{children}</RemindersContext>;
 }

@@ -160,6 +160,91 @@ describe('Settings', () => {
   });
 });
 
+describe('without the exact-alarm permission', () => {
+  async function renderWithoutExactAlarms({ remindersByDefault }) {
+    const device = await renderApp({
+      records: RECORDS,
+      settings: { remindersByDefault },
+      prepareDevice: ({ services: { reminderScheduler } }) => {
+        reminderScheduler.permission.isGranted = true;
+        reminderScheduler.exactAlarmPermission.isGranted = false;
+      },
+    });
+    return device.services.reminderScheduler;
+  }
+
+  async function openSettings() {
+    const scheduler = await renderWithoutExactAlarms({
+      remindersByDefault: true,
+    });
+    await press('Settings', 'tab');
+    return scheduler;
+  }
+
+  async function pressBell() {
+    await renderWithoutExactAlarms({ remindersByDefault: false });
+    await press(/^Mia,/);
+    await press(BELL, 'switch');
+  }
+
+  function queryNotice() {
+    return screen.queryByText('Reminders may be late');
+  }
+
+  test('the notice in Settings opens the system page', async () => {
+    const scheduler = await openSettings();
+    expect(queryNotice()).toBeOnTheScreen();
+    await press('Open phone settings');
+    expect(scheduler.callCounts.openExactAlarmSettings).toBe(1);
+  });
+
+  test('a failure to open the system page is shown', async () => {
+    const scheduler = await openSettings();
+    jest
+      .spyOn(scheduler, 'openExactAlarmSettings')
+      .mockRejectedValue(new Error('Native failure.'));
+    await press('Open phone settings');
+    expect(
+      screen.getByText('Could not open your phone’s settings'),
+    ).toBeOnTheScreen();
+  });
+
+  test('the notice is removed on return with the permission', async () => {
+    const scheduler = await openSettings();
+    scheduler.exactAlarmPermission.isGranted = true;
+    await resumeAt('2027-01-12T12:01:00Z');
+    expect(queryNotice()).toBeNull();
+  });
+
+  test('there is no notice while reminders are off', async () => {
+    await openSettings();
+    await press('Dose reminders', 'switch');
+    expect(queryNotice()).toBeNull();
+  });
+
+  test('there is no notice while notifications are off', async () => {
+    const scheduler = await openSettings();
+    scheduler.permission.isGranted = false;
+    await resumeAt('2027-01-12T12:01:00Z');
+    expect(queryNotice()).toBeNull();
+  });
+
+  test('the bell says that its reminder may be late', async () => {
+    await pressBell();
+    expect(
+      screen.getByText('Reminder set for 14:00. It may be late: see Settings.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('one bell shows the notice until its wait ends', async () => {
+    await pressBell();
+    await press('Settings', 'tab');
+    expect(queryNotice()).toBeOnTheScreen();
+    await resumeAt('2027-01-12T14:00:00Z');
+    expect(queryNotice()).toBeNull();
+  });
+});
+
 describe('the life cycle', () => {
   test('a launch whose read fails keeps the reminders', async () => {
     const device = await renderWithReminder();

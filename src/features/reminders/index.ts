@@ -1,3 +1,3 @@
 export * from './context';
 export * from './createReconciler';
-export { selectReminderTimeMs } from './selectors';
+export { selectAreRemindersInUse, selectReminderTimeMs } from './selectors';

@@ -5,6 +5,7 @@ import {
   selectAreEarlierDosesUnknown,
   selectDeviceLocale,
   selectDoseStatus,
+  selectIsReminderEnabled,
   selectLocalDate,
   selectSettings,
   selectStorageStatus,
@@ -31,6 +32,18 @@ export function selectReminderTimeMs(
     return null;
   }
   return selectDoseStatus(state, profileId, drug)?.nextAllowedAtMs ?? null;
+}
+
+/** True when reminders are on by default, or are on for one current wait. */
+export function selectAreRemindersInUse(state: RootState): boolean {
+  return (
+    selectSettings(state).remindersByDefault ||
+    state.reminderChoices.some(
+      ({ profileId, drug }) =>
+        selectIsReminderEnabled(state, profileId, drug) &&
+        selectReminderTimeMs(state, profileId, drug) !== null,
+    )
+  );
 }
 
 /** The values that the reminders depend on, for a shallow comparison. The current minute is not one. */

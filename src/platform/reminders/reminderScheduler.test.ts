@@ -44,6 +44,7 @@ beforeEach(() => {
     requestPermission: jest.fn(async () => settings),
     isChannelBlocked: jest.fn(async () => false),
     openNotificationSettings: jest.fn(async () => {}),
+    openAlarmPermissionSettings: jest.fn(async () => {}),
     createChannel: jest.fn(async () => {}),
     createTriggerNotification: jest.fn(async (notification, trigger) => {
       pendingById.set(notification.id, { notification, trigger });
@@ -224,9 +225,44 @@ if (Platform.OS === 'android') {
 
     expect(trigger.alarmManager.type).toBe(AlarmType[expectedType]);
   });
+
+  test.each([
+    ['ENABLED', true],
+    ['NOT_SUPPORTED', true],
+    ['DISABLED', false],
+  ])('reads the exact-alarm setting %s as %s', async (setting, expected) => {
+    settings.android.alarm = AndroidNotificationSetting[setting];
+
+    expect(await scheduler.hasExactAlarmPermission()).toBe(expected);
+  });
+
+  test('opens the exact-alarm settings', async () => {
+    await scheduler.openExactAlarmSettings();
+
+    expect(native.openAlarmPermissionSettings).toHaveBeenCalled();
+  });
+
+  test('makes a pending reminder exact on return with the permission', async () => {
+    settings.android.alarm = AndroidNotificationSetting.DISABLED;
+    await scheduleReminder();
+
+    settings.android.alarm = AndroidNotificationSetting.ENABLED;
+    returnToForeground();
+    await scheduler.listPending();
+
+    expect(pendingById.get(REMINDER.id).trigger.alarmManager.type).toBe(
+      AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE,
+    );
+  });
 }
 
 if (Platform.OS === 'ios') {
+  test('needs no exact-alarm permission', async () => {
+    delete settings.android;
+
+    expect(await scheduler.hasExactAlarmPermission()).toBe(true);
+  });
+
   test('makes the trigger independent of the wall clock', async () => {
     await scheduleReminder();
 

@@ -8,7 +8,7 @@ import { createSerialQueue } from '../../shared/async';
 import type { Reminder, ReminderScheduler } from '../../shared/services';
 import { CHANNEL_ID, parseReminder } from './notification';
 import { registerPressHandlers } from './presses';
-import { createTrigger } from './trigger';
+import { createTrigger, hasExactAlarmPermission } from './trigger';
 
 async function hasPermission(): Promise<boolean> {
   const { authorizationStatus } = await notifee.getNotificationSettings();
@@ -76,6 +76,8 @@ export function createReminderScheduler(): ReminderScheduler {
     hasPermission,
     requestPermission,
     openSystemSettings,
+    hasExactAlarmPermission,
+    openExactAlarmSettings: () => notifee.openAlarmPermissionSettings(),
     listPending: () => enqueue(listPending),
     listDelivered: () => enqueue(listDelivered),
     schedule: reminder => enqueue(() => createTrigger(reminder)),

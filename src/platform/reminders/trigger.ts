@@ -23,12 +23,17 @@ function getTriggerTimestampMs(fireAtMs: number): number {
   return Math.ceil(timestampMs / SECOND_MS) * SECOND_MS;
 }
 
-/** Android 14 denies exact alarms by default, and notifee then drops an exact trigger without an error. */
-async function getAlarmType(): Promise<AlarmType> {
+/** Android 14 denies exact alarms by default. On iOS notifee reports `ENABLED`. */
+export async function hasExactAlarmPermission(): Promise<boolean> {
   const { android } = await notifee.getNotificationSettings();
-  return android.alarm === AndroidNotificationSetting.DISABLED
-    ? AlarmType.SET_AND_ALLOW_WHILE_IDLE
-    : AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE;
+  return android.alarm !== AndroidNotificationSetting.DISABLED;
+}
+
+/** Without the permission, notifee drops an exact trigger and reports no error. */
+async function getAlarmType(): Promise<AlarmType> {
+  return (await hasExactAlarmPermission())
+    ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+    : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
 }
 
 export async function createTrigger(reminder: Reminder): Promise<void> {

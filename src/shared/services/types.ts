@@ -67,6 +67,10 @@ export type ReminderScheduler = {
   /** Prompts if the system still allows it, and resolves with the result. */
   requestPermission(): Promise<boolean>;
   openSystemSettings(): Promise<void>;
+  /** False while Android denies "Alarms & reminders", so that a reminder can be late. Always true on iOS. */
+  hasExactAlarmPermission(): Promise<boolean>;
+  /** Once the user returns with the permission, the pending reminders become exact. */
+  openExactAlarmSettings(): Promise<void>;
   listPending(): Promise<Reminder[]>;
   listDelivered(): Promise<Reminder[]>;
   /** Replaces a pending reminder that has the same `id`. */

@@ -27,7 +27,7 @@ export function ReminderBell({ profileId, drug }: Props): ReactElement | null {
   const locale = useDeviceLocale();
   const { clock } = useServices();
   const { showToast } = useToasts();
-  const { hasPermission } = useReminders();
+  const { hasPermission, hasExactAlarmPermission } = useReminders();
   const enableReminders = useEnableReminders();
   const fireAtMs = useAppSelector(state =>
     selectReminderTimeMs(state, profileId, drug),
@@ -50,7 +50,8 @@ export function ReminderBell({ profileId, drug }: Props): ReactElement | null {
       showToast({ message: t('removed') });
     } else if (await enableReminders(saveChoice)) {
       const time = formatTimeWithDay(fireAtMs, clock.getNowMs(), locale);
-      showToast({ message: t('set', { time }) });
+      const messageKey = hasExactAlarmPermission ? 'set' : 'setInexact';
+      showToast({ message: t(messageKey, { time }) });
     }
   };
 

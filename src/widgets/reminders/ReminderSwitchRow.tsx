@@ -8,6 +8,7 @@ import {
   useSettings,
 } from '../../features/store';
 import { SwitchRow, useToasts } from '../../shared/ui';
+import { ExactAlarmNotice } from './ExactAlarmNotice';
 import { useEnableReminders } from './useEnableReminders';
 
 /** Sets whether each wait has a reminder by default. */
@@ -32,14 +33,17 @@ export function ReminderSwitchRow(): ReactElement {
   }
 
   return (
-    <SwitchRow
-      icon="bell"
-      title={t('switch.title')}
-      description={
-        remindersByDefault && !hasPermission ? t('switch.blocked') : undefined
-      }
-      isOn={remindersByDefault && hasPermission}
-      onChange={handleChange}
-    />
+    <>
+      <SwitchRow
+        icon="bell"
+        title={t('switch.title')}
+        description={
+          remindersByDefault && !hasPermission ? t('switch.blocked') : undefined
+        }
+        isOn={remindersByDefault && hasPermission}
+        onChange={handleChange}
+      />
+      <ExactAlarmNotice />
+    </>
   );
 }
