@@ -6,7 +6,7 @@ import {
   useEffect,
   useRef,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { spacing } from '../../theme';
 import { useAnnouncement } from '../announce';
@@ -23,6 +23,7 @@ export type FieldProps = {
 
 type Props = FieldProps & {
   containerRef?: RefObject<View | null>;
+  onLayout?: ViewProps['onLayout'];
   children: ReactNode;
 };
 
@@ -33,6 +34,7 @@ export function Field({
   error,
   submitCount,
   containerRef,
+  onLayout,
   children,
 }: Props): ReactElement {
   const ownRef = useRef<View>(null);
@@ -47,7 +49,12 @@ export function Field({
   }, [error, submitCount, scrollIntoView, viewRef]);
 
   return (
-    <View ref={viewRef} collapsable={false} style={styles.field}>
+    <View
+      ref={viewRef}
+      collapsable={false}
+      onLayout={onLayout}
+      style={styles.field}
+    >
       {!isLabelHidden && (
         <Text color="textSecondary" style={styles.inset}>
           {label}

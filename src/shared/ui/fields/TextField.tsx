@@ -3,23 +3,22 @@ import {
   type ReactElement,
   type ReactNode,
   useContext,
-  useEffect,
   useRef,
   useState,
 } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { durations, spacing, TOUCH_TARGET, useTheme } from '../../theme';
+import { spacing, TOUCH_TARGET, useTheme } from '../../theme';
 import { Icon } from '../Icon';
 import type { IconName } from '../icons';
 import { Fill } from '../layout/Fill';
 import { Row } from '../layout/Row';
-import { ScrollIntoViewContext } from '../layout/scrollIntoView';
 import { SheetControlsContext } from '../sheet/contexts';
 import { Text } from '../Text';
 import { Field, type FieldProps } from './Field';
 import { FIELD_BORDER_WIDTH, useFieldStyles } from './fieldStyles';
 import { TextInput } from './TextInput';
+import { useKeepInView } from './useKeepInView';
 
 type Props = FieldProps &
   Omit<ComponentProps<typeof TextInput>, 'onFocus' | 'onBlur' | 'variant'> & {
@@ -45,29 +44,15 @@ export function TextField({
   const { isLargeText } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const containerRef = useRef<View>(null);
-  const scrollIntoView = useContext(ScrollIntoViewContext);
   const isInSheet = useContext(SheetControlsContext) !== null;
 
-  // A tall sheet shrinks above the keyboard, which can leave the focused field outside its viewport.
-  useEffect(() => {
-    if (!isFocused || !isInSheet) {
-      return;
-    }
-    let timeout: ReturnType<typeof setTimeout> | undefined;
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
-      timeout = setTimeout(
-        () => containerRef.current && scrollIntoView?.(containerRef.current),
-        durations.normal,
-      );
-    });
-    return () => {
-      subscription.remove();
-      clearTimeout(timeout);
-    };
-  }, [isFocused, isInSheet, scrollIntoView]);
+  // A screen's own scroll view follows the focused field. A sheet's does not.
+  const onLayout = useKeepInView(containerRef, isFocused && isInSheet);
 
   return (
-    <Field {...{ label, isLabelHidden, error, submitCount, containerRef }}>
+    <Field
+      {...{ label, isLabelHidden, error, submitCount, containerRef, onLayout }}
+    >
       <Row stacking="stretch">
         <Fill
           style={[
