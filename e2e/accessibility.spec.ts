@@ -1,7 +1,7 @@
-import { AxeBuilder } from '@axe-core/playwright';
-import { expect, type Page, test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import { TOUCH_TARGET } from '../src/shared/theme/metrics';
+import { findAxeViolations, injectAxe } from './audit/axe';
 import { findControlDefects } from './audit/findControlDefects';
 import { findTextDefects } from './audit/findTextDefects';
 import { APP_STATES, openState } from './states';
@@ -12,17 +12,6 @@ import {
   SMALL_DISPLAY,
 } from './support/display';
 
-async function findAxeViolations(page: Page): Promise<string[]> {
-  // Legacy mode runs the same rules, without the second tab that only cross-origin frames need.
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
-  return violations.flatMap(({ id, nodes }) =>
-    nodes.map(node => `${id}: ${node.failureSummary} ${node.html}`),
-  );
-}
-
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
 // The checks of a state share one page load, and soft assertions report each of them.
@@ -31,6 +20,7 @@ for (const state of APP_STATES.filter(
 )) {
   test(`${state.name} is accessible`, async ({ page }) => {
     await openState(page, state);
+    await injectAxe(page);
 
     for (const colorScheme of ['light', 'dark'] as const) {
       await setDisplay(page, { ...DEFAULT_DISPLAY, colorScheme });
