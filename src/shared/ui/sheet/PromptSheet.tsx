@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing, type ToneName, useTheme } from '../../theme';
 import type { IconName } from '../icons';
 import { Text } from '../Text';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { SheetLayout } from './SheetLayout';
 
 type Props = {
@@ -26,11 +27,17 @@ export function PromptSheet({
 }: Props): ReactElement {
   // At large text, several pinned buttons would leave no room for the message.
   const { isLargeText } = useTheme();
+  const guardedButtons = (
+    <View style={styles.buttons}>
+      {buttons}
+      <DoubleTapGuard />
+    </View>
+  );
   return (
     <SheetLayout
       title={title}
       prompt={{ icon, tone }}
-      footer={!isLargeText && buttons}
+      footer={!isLargeText && guardedButtons}
     >
       <Text
         variant="body"
@@ -42,7 +49,7 @@ export function PromptSheet({
         {message}
       </Text>
       {children}
-      {isLargeText && <View style={styles.buttons}>{buttons}</View>}
+      {isLargeText && guardedButtons}
     </SheetLayout>
   );
 }

@@ -24,7 +24,7 @@ import { SheetControlsContext } from './contexts';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetChrome';
 import { useDiscardConfirmation } from './useConfirm';
 
-/** How long touches are absorbed after a sheet starts to open or close: the length of a double tap. */
+/** How long touches are absorbed after a sheet starts to open or close. */
 export const SHEET_TRANSITION_MS = 300;
 
 const ANIMATION = {
@@ -56,6 +56,11 @@ export function Sheet({
   const confirmDiscard = useDiscardConfirmation();
   const [isOpen, setIsOpen] = useState(false);
   const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
+  const [wasCovered, setWasCovered] = useState(false);
+  if (!isTop && !wasCovered) {
+    setWasCovered(true);
+  }
+  const isRevealed = isTop && wasCovered;
 
   const requestDismissal = useCallback(async () => {
     if (!hasUnsavedChanges || (await confirmDiscard())) {
@@ -97,38 +102,42 @@ export function Sheet({
   }, [isTop, dismissKeyboardOrSheet]);
 
   const controls = useMemo(
-    () => ({ isOpen, requestDismissal, setHasUnsavedChanges }),
-    [isOpen, requestDismissal],
+    () => ({ isOpen, isRevealed, requestDismissal, setHasUnsavedChanges }),
+    [isOpen, isRevealed, requestDismissal],
   );
 
   return (
-    <View aria-hidden={!isTop} collapsable={false} style={styles.layer}>
-      <SheetBackdrop
-        animatedIndex={animatedIndex}
-        onPress={dismissKeyboardOrSheet}
-      />
-      <BottomSheet
-        ref={sheetRef}
-        // Otherwise VoiceOver treats the whole sheet as one element, with an English label.
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        animatedIndex={animatedIndex}
-        animationConfigs={ANIMATION}
-        topInset={insets.top + spacing.sm}
-        enablePanDownToClose={!hasUnsavedChanges}
-        enableContentPanningGesture={!hasOwnGestures}
-        keyboardBlurBehavior="restore"
-        backgroundComponent={SheetBackground}
-        handleComponent={SheetHandle}
-        onClose={isClosing ? undefined : onDismiss}
-      >
-        <SheetControlsContext value={controls}>{children}</SheetControlsContext>
-      </BottomSheet>
+    <>
+      <View aria-hidden={!isTop} collapsable={false} style={styles.layer}>
+        <SheetBackdrop
+          animatedIndex={animatedIndex}
+          onPress={dismissKeyboardOrSheet}
+        />
+        <BottomSheet
+          ref={sheetRef}
+          // Otherwise VoiceOver treats the whole sheet as one element, with an English label.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animatedIndex={animatedIndex}
+          animationConfigs={ANIMATION}
+          topInset={insets.top + spacing.sm}
+          enablePanDownToClose={!hasUnsavedChanges}
+          enableContentPanningGesture={!hasOwnGestures}
+          keyboardBlurBehavior="restore"
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+          onClose={isClosing ? undefined : onDismiss}
+        >
+          <SheetControlsContext value={controls}>
+            {children}
+          </SheetControlsContext>
+        </BottomSheet>
+      </View>
       {(isClosing || !isOpen) && (
         <View collapsable={false} style={StyleSheet.absoluteFill} />
       )}
-    </View>
+    </>
   );
 }
 

@@ -19,6 +19,7 @@ import {
   useScrollIntoView,
 } from '../layout/scrollIntoView';
 import { SheetControlsContext } from './contexts';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 
 type Props = SheetHeaderProps & {
@@ -92,6 +93,7 @@ export function SheetLayout({
           style={[styles.footer, { paddingBottom: bottomInset }]}
         >
           {footer}
+          {controls?.isRevealed && <DoubleTapGuard />}
         </View>
       )}
     </View>

@@ -28,6 +28,8 @@ export const [SheetsContext, useSheets] =
 export type SheetControls = {
   /** True once the sheet has finished opening. */
   isOpen: boolean;
+  /** True while the sheet is on top again, after another has covered it. */
+  isRevealed: boolean;
   /** Closes the sheet, after a question when it has unsaved changes. */
   requestDismissal(): void;
   setHasUnsavedChanges(hasUnsavedChanges: boolean): void;
