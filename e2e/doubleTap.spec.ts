@@ -9,13 +9,19 @@ import {
 } from './support/app';
 
 const FRAME_MS = 16;
-const SLOW_DOUBLE_TAP_MS = 400;
+const FAST_GAP_MS = 100;
+const SLOW_GAP_MS = 400;
 
-/** Taps a button's position twice. `openedTitle` names the sheet that the first tap opens, if any. */
-async function tapTwiceSlowly(
+type DoubleTap = {
+  gapMs: number;
+  /** The title of the sheet that the first tap opens, if any. */
+  openedTitle?: string | RegExp;
+};
+
+async function tapTwice(
   page: Page,
   buttonName: string,
-  openedTitle?: string | RegExp,
+  { gapMs, openedTitle }: DoubleTap,
 ) {
   const button = getControl(page, buttonName);
   await button.click({ trial: true });
@@ -34,7 +40,7 @@ async function tapTwiceSlowly(
       });
     }).toPass();
   }
-  await page.clock.runFor(SLOW_DOUBLE_TAP_MS);
+  await page.clock.runFor(gapMs);
   await page.touchscreen.tap(x + width / 2, y + height / 2);
   await page.clock.resume();
 }
@@ -43,7 +49,10 @@ test.beforeEach(({ page }) => openApp(page, { scenario: 'family' }));
 
 test('a slow double tap on Save stops at the warning', async ({ page }) => {
   await press(page, /^Log paracetamol for Mia/);
-  await tapTwiceSlowly(page, 'Save dose', 'Too early for paracetamol');
+  await tapTwice(page, 'Save dose', {
+    gapMs: SLOW_GAP_MS,
+    openedTitle: 'Too early for paracetamol',
+  });
 
   await expect(getControl(page, 'Log anyway')).toBeEnabled();
   await expect(page.getByText('Paracetamol logged for Mia')).toHaveCount(0);
@@ -57,7 +66,10 @@ test('a slow double tap does not confirm an uncommon strength', async ({
   await press(page, /^Other/, 'radio');
   await typeText(page, 'Strength in mg', '24');
   await typeText(page, 'In how many ml', '5');
-  await tapTwiceSlowly(page, 'Save strength', /^Does the pack say/);
+  await tapTwice(page, 'Save strength', {
+    gapMs: SLOW_GAP_MS,
+    openedTitle: /^Does the pack say/,
+  });
 
   await press(page, 'Check again');
   await expect(getVisibleText(page, 'Add a strength')).toBeVisible();
@@ -68,7 +80,7 @@ test('a slow double tap on the time picker’s Done logs no dose', async ({
 }) => {
   await press(page, /^Log ibuprofen for Mia/);
   await press(page, /^Choose a time/, 'radio');
-  await tapTwiceSlowly(page, 'Done');
+  await tapTwice(page, 'Done', { gapMs: SLOW_GAP_MS });
 
   await getControl(page, 'Save dose').click({ trial: true });
   await expect(page.getByText('Ibuprofen logged for Mia')).toHaveCount(0);
@@ -76,7 +88,7 @@ test('a slow double tap on the time picker’s Done logs no dose', async ({
 
 test('a double tap on Save does not reach the tab bar', async ({ page }) => {
   await press(page, /^Log ibuprofen for Mia/);
-  await getControl(page, 'Save dose').dblclick({ delay: 60 });
+  await tapTwice(page, 'Save dose', { gapMs: FAST_GAP_MS });
 
   await expect(getVisibleText(page, 'Ibuprofen logged for Mia')).toBeVisible();
   await expect(page.getByRole('tab', { selected: true })).toHaveText('People');
