@@ -2,7 +2,7 @@ import { shallowEqual } from 'react-redux';
 
 import { DAY_MS, getLocalDate } from '../../../shared/datetime';
 import type { DoseEntry } from '../../../shared/schemas';
-import { getDoseLimits } from '../../dosing';
+import { applyDefaultLimitsChoice, getDoseLimits } from '../../dosing';
 import { getEntriesBetween } from '../records/entryTimes';
 import { getDoseGroups } from '../records/queries';
 import type { AppThunk, RootState } from '../types';
@@ -41,8 +41,11 @@ export function calculateLimitFields(
   { profileId, drug, givenAtMs }: DoseInput,
   weightKg = getProfile(state, profileId).weightKg,
 ): Pick<DoseEntry, 'limits' | 'weightKgAtDose'> {
-  const profile = { ...getProfile(state, profileId), weightKg };
   const localDate = getLocalDate(givenAtMs, state.device.locale.timeZone);
+  const profile = applyDefaultLimitsChoice(
+    { ...getProfile(state, profileId), weightKg },
+    localDate,
+  );
   return {
     limits: getDoseLimits({ profile, drug, localDate }),
     weightKgAtDose: weightKg,

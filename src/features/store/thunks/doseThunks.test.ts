@@ -50,6 +50,14 @@ describe('logDose', () => {
     });
   });
 
+  it('stores weight-based limits until the choice of limits is made', () => {
+    const { dispatch, logDoseAt, profileId } = createHarnessWithChild();
+    dispatch(
+      updateProfile(profileId, { birthDate: '2014-01-01', weightKg: 41 }),
+    );
+    expect(logDoseAt(profileId, 10).dose.limits.singleMaxMg).toBe(615);
+  });
+
   it.each([
     { mg: 0 },
     { ml: -1 },

@@ -7,7 +7,7 @@ import type { Phone } from '../createPhone';
 import { findTileProduct, getDoses } from '../expected/data';
 import {
   calculateTile,
-  calculateTileLimits,
+  calculateLimits,
   findFlagReason,
 } from '../expected/dosing';
 import { areEarlierDosesUnknown } from '../expected/storage';
@@ -19,7 +19,7 @@ export function listExpectedTiles(phone: Phone) {
   return data.profiles.flatMap(profile =>
     DRUGS.map(drug => {
       const doses = getDoses(data, profile.id, drug);
-      const limits = calculateTileLimits(profile, drug, localDate);
+      const limits = calculateLimits(profile, drug, localDate);
       const product = findTileProduct(data, profile.id, drug);
       return {
         profile,
