@@ -62,6 +62,15 @@ describe('storage faults', () => {
     });
   }
 
+  async function enterMiaAgain(device) {
+    await press('I understand');
+    await typeText('Name', 'Mia');
+    await press('Date of birth');
+    await answerPicker(device, { date: '2022-09-03' });
+    await typeText('Weight', '16');
+    await press('Save');
+  }
+
   test('"Try again" after a failed read shows the stored people', async () => {
     const device = await renderWithFault(
       storage => (storage.faults.failsReads = true),
@@ -71,17 +80,24 @@ describe('storage faults', () => {
     expect(screen.getByRole('button', { name: /^Mia,/ })).toBeOnTheScreen();
   });
 
+  test('recovery that closes an open dose sheet says so', async () => {
+    const device = await renderWithFault(
+      storage => (storage.faults.failsReads = true),
+    );
+    await enterMiaAgain(device);
+    await press(/^Log ibuprofen for Mia/);
+    device.services.storage.faults.failsReads = false;
+    await changeAppState('background');
+    await changeAppState('active');
+    expectText(/this entry was not saved/);
+  });
+
   test('after a corrupt document, a pill says that earlier doses are unknown', async () => {
     const device = await renderWithFault(storage =>
       storage.values.set('doses', '[{'),
     );
     expectText('Your saved data could not be read');
-    await press('I understand');
-    await typeText('Name', 'Mia');
-    await press('Date of birth');
-    await answerPicker(device, { date: '2022-09-03' });
-    await typeText('Weight', '16');
-    await press('Save');
+    await enterMiaAgain(device);
     expect(screen.getAllByText('Earlier doses unknown')).toHaveLength(2);
   });
 

@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 
 import type { EntryDraft } from '../../features/entryForm';
@@ -11,6 +12,7 @@ import {
   useAppSelector,
   useAppStore,
 } from '../../features/store';
+import { useToasts } from '../../shared/ui';
 import { useUndoToast } from '../common/useUndoToast';
 
 type Options<Draft> = {
@@ -31,12 +33,14 @@ export type EntryForm<Draft> = {
   commitChange(change: AppThunk<Undo>, message: string): void;
 };
 
-/** The state of an entry sheet. It closes the sheet if the draft's profile is deleted. */
+/** The state of an entry sheet. It closes the sheet if recovery from a failed read replaces the draft's profile with the stored one. */
 export function useEntryForm<Draft extends EntryDraft>({
   createDraft,
   onDone,
 }: Options<Draft>): EntryForm<Draft> {
+  const { t } = useTranslation('entry');
   const store = useAppStore();
+  const { showToast } = useToasts();
   const showUndoToast = useUndoToast();
   const [initialDraft] = useState(() => createDraft(store.getState()));
   const [draft, setDraft] = useState(initialDraft);
@@ -47,10 +51,11 @@ export function useEntryForm<Draft extends EntryDraft>({
     state => selectProfileById(state, draft.profileId) !== undefined,
   );
   useEffect(() => {
-    if (!hasProfile) {
+    if (!hasProfile && !isCommittedRef.current) {
       onDone();
+      showToast({ message: t('profileReplaced'), isError: true });
     }
-  }, [hasProfile, onDone]);
+  }, [hasProfile, onDone, showToast, t]);
 
   return {
     draft,
