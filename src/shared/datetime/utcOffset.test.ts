@@ -16,3 +16,10 @@ test.each([
     expectedHours * HOUR_MS,
   );
 });
+
+test.each([
+  ['GMT+05:30', 330],
+  ['GMT-0330', -210],
+])('the fixed zone %s is %d minutes from UTC', (timeZone, expectedMinutes) => {
+  expect(getUtcOffsetMs(0, timeZone)).toBe(expectedMinutes * 60_000);
+});

@@ -1,30 +1,23 @@
-import { DAY_MS, truncateToMinute } from './instants';
+import moment from 'moment';
+
+import { DAY_MS, MINUTE_MS, truncateToMinute } from './instants';
+
+type OffsetReader = (epochMs: number) => number;
 
 type TimeZoneCache = {
-  formatter: Intl.DateTimeFormat;
+  readOffsetMs: OffsetReader;
   offsetMsByDayIndex: Map<number, number>;
 };
 
+/** A phone can report an offset such as "GMT+05:30" as its zone, which `Intl` rejects. */
+const FIXED_OFFSET_PATTERN = /^GMT([+-]\d\d:?\d\d)$/;
+
 const cacheByTimeZone = new Map<string, TimeZoneCache>();
 
-function getTimeZoneCache(timeZone: string): TimeZoneCache {
-  const cache = cacheByTimeZone.get(timeZone) ?? {
-    formatter: new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      hour12: false,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-      hour: '2-digit',
-      minute: '2-digit',
-    }),
-    offsetMsByDayIndex: new Map(),
-  };
-  cacheByTimeZone.set(timeZone, cache);
-  return cache;
-}
-
-function readOffsetMs(epochMs: number, formatter: Intl.DateTimeFormat): number {
+function readIntlOffsetMs(
+  epochMs: number,
+  formatter: Intl.DateTimeFormat,
+): number {
   const minuteMs = truncateToMinute(epochMs);
   const text = formatter.format(minuteMs);
   const fields = /(\d+)\D+(\d+)\D+(\d+)\D+(\d+)\D+(\d+)/.exec(text);
@@ -42,10 +35,36 @@ function readOffsetMs(epochMs: number, formatter: Intl.DateTimeFormat): number {
   return Date.UTC(year, month - 1, day, hour % 24, minute) - minuteMs;
 }
 
+function createOffsetReader(timeZone: string): OffsetReader {
+  const fixedOffset = FIXED_OFFSET_PATTERN.exec(timeZone)?.[1];
+  if (fixedOffset) {
+    return () => moment.utc(0).utcOffset(fixedOffset).utcOffset() * MINUTE_MS;
+  }
+  const formatter = new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    hour12: false,
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+    hour: '2-digit',
+    minute: '2-digit',
+  });
+  return epochMs => readIntlOffsetMs(epochMs, formatter);
+}
+
+function getTimeZoneCache(timeZone: string): TimeZoneCache {
+  const cache = cacheByTimeZone.get(timeZone) ?? {
+    readOffsetMs: createOffsetReader(timeZone),
+    offsetMsByDayIndex: new Map(),
+  };
+  cacheByTimeZone.set(timeZone, cache);
+  return cache;
+}
+
 function getDayStartOffsetMs(dayIndex: number, cache: TimeZoneCache): number {
   const offsetMs =
     cache.offsetMsByDayIndex.get(dayIndex) ??
-    readOffsetMs(dayIndex * DAY_MS, cache.formatter);
+    cache.readOffsetMs(dayIndex * DAY_MS);
   cache.offsetMsByDayIndex.set(dayIndex, offsetMs);
   return offsetMs;
 }
@@ -63,5 +82,5 @@ export function getUtcOffsetMs(epochMs: number, timeZone: string): number {
   const startOffsetMs = getDayStartOffsetMs(dayIndex, cache);
   return startOffsetMs === getDayStartOffsetMs(dayIndex + 1, cache)
     ? startOffsetMs
-    : readOffsetMs(epochMs, cache.formatter);
+    : cache.readOffsetMs(epochMs);
 }
