@@ -30,6 +30,16 @@ export const SETTINGS_STATES: AppState[] = [
     expectedText: 'Open phone settings',
   },
   {
+    name: 'reminders-may-be-late',
+    parameters: { fault: 'exactAlarms' },
+    steps: [
+      pressControl('Settings', 'tab'),
+      pressControl(/^Dose reminders/, 'switch'),
+    ],
+    expectedText: 'Reminders may be late',
+    isScreenshotOnly: true,
+  },
+  {
     name: 'get-help',
     steps: [openSetting('When to get help')],
     expectedText: 'Call an ambulance',
