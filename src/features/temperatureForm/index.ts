@@ -1,2 +1,3 @@
+export * from './describeSheetAdvice';
 export * from './keypadInput';
 export * from './temperatureDraft';

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import {
   getOtherUnit,
@@ -8,6 +9,7 @@ import {
 } from '../../features/temperature';
 import {
   describeReadingError,
+  describeSheetAdvice,
   hasCompleteInteger,
   type TemperatureDraft,
   typeKey,
@@ -18,6 +20,7 @@ import { Keypad } from './Keypad';
 import { PresetChips } from './PresetChips';
 import { ReadingAdvice } from './ReadingAdvice';
 import { TemperatureReadout } from './TemperatureReadout';
+import { useStatusHeight } from './useStatusHeight';
 
 type Props = {
   draft: TemperatureDraft;
@@ -28,7 +31,10 @@ type Props = {
   onChange: (changes: Partial<TemperatureDraft>) => void;
 };
 
-/** The value with its band and advice, and the two ways to enter it. */
+/**
+ * The value with its band and advice, and the two ways to enter it.
+ * Its height is constant: a sheet that grows moves the keypad between two taps.
+ */
 export function ReadingInput({
   draft,
   result,
@@ -39,6 +45,7 @@ export function ReadingInput({
 }: Props): ReactElement {
   const { t } = useTranslation('temperature');
   const { isLargeText } = useTheme();
+  const statusHeight = useStatusHeight();
   const { text, unit } = draft;
   const otherUnit = getOtherUnit(unit);
   const isComplete = hasCompleteInteger(text);
@@ -46,7 +53,21 @@ export function ReadingInput({
     result.error !== null && (isComplete || submitCount > 0)
       ? describeReadingError(result.error, unit)
       : undefined;
+  const advice = isComplete ? describeSheetAdvice(result, ageInMonths) : null;
 
+  // The status row shows the error, so the next step after it replaces the chips.
+  const errorAction =
+    result.error === 'otherUnit' ? (
+      <Button
+        variant="tinted"
+        title={t('sheet.useUnit', {
+          temperature: t(`value.${otherUnit}`, { value: text }),
+        })}
+        onPress={() => onChange({ unit: otherUnit })}
+      />
+    ) : (
+      error && advice && <ReadingAdvice advice={advice} spokenPrefix={error} />
+    );
   // At large text the chips wrap, and above the keypad they would push it away from the value.
   const presetChips = (
     <PresetChips
@@ -56,24 +77,25 @@ export function ReadingInput({
   );
 
   return (
-    <>
+    <View style={styles.input}>
       <TemperatureReadout
-        {...{ text, unit, error, submitCount }}
+        {...{ text, unit, advice, error, submitCount }}
         reading={result.reading}
       />
-      {result.error === 'otherUnit' && (
-        <Button
-          variant="tinted"
-          title={t('sheet.useUnit', {
-            temperature: t(`value.${otherUnit}`, { value: text }),
-          })}
-          onPress={() => onChange({ unit: otherUnit })}
-        />
+      {isLargeText ? (
+        errorAction
+      ) : (
+        <View style={[styles.actionRow, { minHeight: statusHeight }]}>
+          {errorAction || presetChips}
+        </View>
       )}
-      {isComplete && <ReadingAdvice {...{ result, ageInMonths }} />}
-      {!isLargeText && presetChips}
       <Keypad onPressKey={key => onChange(typeKey(draft, key))} />
       {isLargeText && presetChips}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  input: { gap: 6 },
+  actionRow: { justifyContent: 'center' },
+});

@@ -3,19 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { EnteredReading } from '../../features/temperature';
+import type { SheetAdvice } from '../../features/temperatureForm';
 import type { TemperatureUnit } from '../../shared/schemas';
-import { spacing } from '../../shared/theme';
+import { spacing, textVariants, useTheme } from '../../shared/theme';
 import { Field, Row, Tag, Text, useAnnouncement } from '../../shared/ui';
 import { useBandAppearance } from '../common/temperatureBands';
-
-/** The height of a `Tag`, reserved so that the sheet keeps its height while the value is typed. */
-const STATUS_MIN_HEIGHT = 28;
+import { ReadingAdvice } from './ReadingAdvice';
+import { useStatusHeight } from './useStatusHeight';
 
 type Props = {
   text: string;
   unit: TemperatureUnit;
   /** Null while `text` is incomplete or invalid. */
   reading: EnteredReading | null;
+  advice: SheetAdvice | null;
   error?: string;
   submitCount: number;
 };
@@ -28,24 +29,29 @@ function BandTag({ celsius, spokenValue }: BandTagProps): ReactElement {
   return <Tag {...band} />;
 }
 
-/** The value as it is typed, with its band or its error. */
+/** The value as it is typed, with its band, advice or error. All of them take the same height. */
 export function TemperatureReadout({
   text,
   unit,
   reading,
+  advice,
   error,
   submitCount,
 }: Props): ReactElement {
   const { t } = useTranslation(['temperature', 'format']);
+  const { fontScale } = useTheme();
+  const statusHeight = useStatusHeight();
+  const { lineHeight, maxScale } = textVariants.display;
+  const minHeight = lineHeight * Math.min(fontScale, maxScale) + statusHeight;
   const isEmpty = text === '';
   const spokenValue = isEmpty
     ? t('sheet.emptyLabel')
     : t(`value.${unit}`, { value: text });
 
   return (
-    <View style={styles.centered}>
+    <View style={[{ minHeight }, error !== undefined && styles.centered]}>
       <Field label={spokenValue} isLabelHidden {...{ error, submitCount }}>
-        <View style={styles.centered}>
+        <View>
           <Row
             accessible
             role="img"
@@ -64,8 +70,11 @@ export function TemperatureReadout({
               {t(`format:temperatureUnit.${unit}`)}
             </Text>
           </Row>
-          {!error && (
-            <View style={styles.status}>
+          {!error && advice && (
+            <ReadingAdvice advice={advice} spokenPrefix={`${spokenValue}.`} />
+          )}
+          {!error && !advice && (
+            <View style={[styles.status, { minHeight: statusHeight }]}>
               {reading && (
                 <BandTag celsius={reading.celsius} spokenValue={spokenValue} />
               )}
@@ -84,6 +93,6 @@ export function TemperatureReadout({
 
 const styles = StyleSheet.create({
   centered: { alignItems: 'center' },
-  value: { alignItems: 'baseline' },
-  status: { minHeight: STATUS_MIN_HEIGHT, justifyContent: 'center' },
+  value: { alignItems: 'baseline', alignSelf: 'center' },
+  status: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -120,12 +120,20 @@ describe('while typing', () => {
     expectText(/^Get medical help now/);
   });
 
+  test('advice replaces the "Normal" tag and opens its full text', async () => {
+    await openSheet({ profile: { birthDate: '2026-11-20', weightKg: 5 } });
+    await typeReading('355');
+    expect(screen.queryByText('Normal')).toBeNull();
+    await press(/^Get medical help now.*When to get help$/);
+    expectText(/A low temperature in a baby under 3 months can be serious/);
+  });
+
   test('a reading out of range is refused, with advice', async () => {
     const device = await openSheet();
     await typeReading('431');
     await press('Save');
     expectText(/34.0 to 43.0 °C/);
-    expectText(/^If the thermometer really shows this/);
+    expectText('If it is right, get medical help now.');
     expect(readTemperatures(device)).toEqual([]);
   });
 
