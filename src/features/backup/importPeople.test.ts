@@ -8,10 +8,13 @@ import { getHourMs } from '../../testing/hours';
 import {
   createHarnessWithChild,
   createStoreHarness,
+  toDoseInput,
 } from '../../testing/storeHarness';
 import { createLiquidStrength } from '../dosing';
 import {
   confirmWeight,
+  deleteDose,
+  editDose,
   saveProduct,
   selectDoseStatus,
   selectPreselectedProduct,
@@ -50,6 +53,23 @@ describe('a person created on both phones', () => {
     expect(sendFile(otherPhone, phone).questionCount).toBe(0);
     expect(sendFile(phone, otherPhone).questionCount).toBe(0);
     expect([getNames(phone), getNames(otherPhone)]).toEqual([['Mia'], ['Mia']]);
+  });
+
+  it('is matched without a question after the shared dose is edited', () => {
+    const { phone, otherPhone, otherId } = createSeparatePhones();
+    sendFile(otherPhone, phone);
+    const [dose] = otherPhone.getDoses(otherId);
+    otherPhone.dispatch(
+      editDose(dose, { ...toDoseInput(dose, otherId), mg: 120 }),
+    );
+    expect(sendFile(otherPhone, phone).questionCount).toBe(0);
+  });
+
+  it('is matched without a question on the other phone after the shared dose is deleted', () => {
+    const { phone, otherPhone, otherId } = createSeparatePhones();
+    sendFile(otherPhone, phone);
+    otherPhone.dispatch(deleteDose(otherPhone.getDoses(otherId)[0]));
+    expect(sendFile(phone, otherPhone).questionCount).toBe(0);
   });
 
   it('is still recognized after a change of name', () => {
@@ -91,6 +111,15 @@ it('does not ask again about a matched person without entries', () => {
   expect(sendFile(otherPhone, phone).questionCount).toBe(1);
   expect(sendFile(otherPhone, phone).questionCount).toBe(0);
   expect(getNames(phone)).toEqual(['Mia']);
+});
+
+it('asks once a person who was matched without a question has entries', () => {
+  const phone = createHarnessWithChild();
+  const otherPhone = createStoreHarness();
+  const otherId = otherPhone.addChild();
+  sendFile(otherPhone, phone);
+  otherPhone.logDoseAt(otherId, 9);
+  expect(sendFile(otherPhone, phone).questionCount).toBe(1);
 });
 
 it('keeps twins with different names apart', () => {

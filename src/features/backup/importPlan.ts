@@ -35,6 +35,25 @@ function markAsImported(backup: Collections): Collections {
   };
 }
 
+/** Stores each confirmed match in the local profile, so that no later import asks again. */
+function addAliasIds(
+  collections: Collections,
+  answers: MatchAnswer[],
+): Collections {
+  const profiles = collections.profiles.map(profile => {
+    const match = answers.find(
+      ({ local, isSamePerson }) => isSamePerson && local.id === profile.id,
+    );
+    return match
+      ? {
+          ...profile,
+          aliasIds: [...(profile.aliasIds ?? []), match.incoming.id],
+        }
+      : profile;
+  });
+  return { ...collections, profiles };
+}
+
 /** A match that brings no entry may leave no trace, so without this rule every import would ask again. */
 function isMatchWithoutEffect(
   file: CollectionsIndex,
@@ -55,7 +74,9 @@ export function planImport(
   backup: Collections,
   answers: MatchAnswer[],
 ): ImportPlan {
-  const before = indexCollections(selectCollections(state));
+  const before = indexCollections(
+    addAliasIds(selectCollections(state), answers),
+  );
   const file = indexCollections(markAsImported(backup));
   const { localIdsByIncomingId, openPair } = matchProfiles(
     before,

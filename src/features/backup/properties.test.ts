@@ -193,7 +193,7 @@ it('gives both phones the same timers and flags, in whichever order they swap fi
   fc.assert(property, RUN_OPTIONS);
 });
 
-it('changes nothing when a file is imported again', () => {
+it('changes and asks nothing when a file is imported again', () => {
   const property = fc.property(historyArbitrary, history => {
     const [phone, otherPhone] = replayHistory(history);
     sendFile(otherPhone, phone);
@@ -201,6 +201,7 @@ it('changes nothing when a file is imported again', () => {
     const result = sendFile(otherPhone, phone);
     expect(phone.getCollections()).toEqual(expectedCollections);
     expect(isEmptySummary(result)).toBe(true);
+    expect(result.questionCount).toBe(0);
   });
   fc.assert(property, RUN_OPTIONS);
 });

@@ -23,6 +23,8 @@ export const profileSchema = z.object({
   excludedDrugs: z.array(drugSchema),
   /** The product last logged on this device, per drug. Changing it leaves `updatedAt` unchanged. */
   preselectedProductIds: z.record(drugSchema, idSchema.nullable()),
+  /** This person's ids on other phones, as confirmed during imports. Changing it leaves `updatedAt` unchanged. */
+  aliasIds: z.array(idSchema).optional(),
   badgeIndex: createRangeSchema({ min: 0, max: BADGE_COUNT - 1 }).int(),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,

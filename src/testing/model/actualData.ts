@@ -63,6 +63,7 @@ export function toModelData(state: StoredState): ModelData {
       weightKg: profile.weightKg,
       isAdultOverride: profile.isAdultOverride,
       excludedDrugs: profile.excludedDrugs,
+      aliasIds: profile.aliasIds,
       weightUpdatedAtMs: Date.parse(profile.weightUpdatedAt),
       updatedAtMs: Date.parse(profile.updatedAt),
     })),

@@ -13,7 +13,13 @@ import type { Random } from './random';
 
 export type ModelProfile = Pick<
   Profile,
-  'id' | 'name' | 'birthDate' | 'weightKg' | 'isAdultOverride' | 'excludedDrugs'
+  | 'id'
+  | 'name'
+  | 'birthDate'
+  | 'weightKg'
+  | 'isAdultOverride'
+  | 'excludedDrugs'
+  | 'aliasIds'
 > & { weightUpdatedAtMs: number; updatedAtMs: number };
 
 /** The start and the end are not modelled; the invariants and the undo command check them. */

@@ -17,6 +17,14 @@ export function getPersonKey(profile: Profile): string {
   return `${profile.birthDate} ${getNameKey(profile.name)}`;
 }
 
+/** A confirmation on either phone counts. */
+function isConfirmedPair({ local, incoming }: ProfilePair): boolean {
+  return Boolean(
+    local.aliasIds?.includes(incoming.id) ||
+    incoming.aliasIds?.includes(local.id),
+  );
+}
+
 /** An episode never changes its person, so a shared one proves an earlier match. */
 function findEpisodeOwner(
   local: CollectionsIndex,
@@ -43,8 +51,8 @@ function findEntryOwners(
 }
 
 /**
- * Finds each incoming person among the local ones: by id, by the records that an earlier
- * merge left on both sides, else by name and birth date if `isSamePerson` agrees.
+ * Finds each incoming person among the local ones: by id, by an earlier confirmation or the
+ * records that a merge left on both sides, else by name and birth date if `isSamePerson` agrees.
  */
 export function matchProfiles(
   local: CollectionsIndex,
@@ -63,6 +71,9 @@ export function matchProfiles(
     const match =
       local.profilesById.get(profile.id) ??
       findEpisodeOwner(local, episodes) ??
+      local.profiles.find(other =>
+        isConfirmedPair({ local: other, incoming: profile }),
+      ) ??
       namesakes.find(namesake => entryOwners.includes(namesake));
     if (match) {
       localIdsByIncomingId.set(profile.id, match.id);

@@ -8,6 +8,7 @@ import {
 import { backupImported, refreshDevice } from '../../../features/store';
 import { DAY_MS } from '../../../shared/datetime';
 import type { Phone } from '../createPhone';
+import { findById, upsertItem } from '../expected/data';
 import { mergeIntoModel, type MergeSource } from '../expected/merge';
 import type { Command, StepContext } from '../types';
 
@@ -74,7 +75,14 @@ function importFile(context: StepContext, profileId?: string): boolean {
     plan = planImport(state, backup, answers);
   }
   phone.dispatch(backupImported(plan.merged));
-  mergeIntoModel(phone, file, isSamePerson);
+  const localIds = mergeIntoModel(phone, file, isSamePerson);
+  for (const { incoming } of answers.filter(answer => answer.isSamePerson)) {
+    const profile = findById(phone.data.profiles, localIds[incoming.id]);
+    phone.data.profiles = upsertItem(phone.data.profiles, {
+      ...profile,
+      aliasIds: [...(profile.aliasIds ?? []), incoming.id],
+    });
+  }
   phone.cancelUndos();
   return true;
 }

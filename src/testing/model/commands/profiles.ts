@@ -40,7 +40,13 @@ export const addProfile: Command = context => {
   const nowMs = phone.getNowMs();
   phone.data.profiles = [
     ...phone.data.profiles,
-    { ...fields, id, weightUpdatedAtMs: nowMs, updatedAtMs: nowMs },
+    {
+      ...fields,
+      aliasIds: undefined,
+      id,
+      weightUpdatedAtMs: nowMs,
+      updatedAtMs: nowMs,
+    },
   ];
   return true;
 };

@@ -19,6 +19,10 @@ function findCandidates(
     .filter(({ profileId }) => profileId === profile.id)
     .map(({ id }) => findById(local.episodes, id))
     .find(Boolean);
+  const confirmedProfile = local.profiles.find(
+    ({ id, aliasIds }) =>
+      aliasIds?.includes(profile.id) || profile.aliasIds?.includes(id),
+  );
   const namesakeIds = local.profiles
     .filter(
       ({ name, birthDate }) =>
@@ -35,6 +39,7 @@ function findCandidates(
     certainId:
       findById(local.profiles, profile.id)?.id ??
       sharedEpisode?.profileId ??
+      confirmedProfile?.id ??
       namesakeIds.find(id => entryOwnerIds.includes(id)),
     possibleIds: [...namesakeIds, ...entryOwnerIds],
   };
@@ -88,6 +93,7 @@ function mergeProfile(
     later.updatedAtMs > earlier.updatedAtMs && later.isAdultOverride !== null;
   return {
     ...later,
+    aliasIds: local.aliasIds,
     weightKg,
     weightUpdatedAtMs,
     isAdultOverride: isLaterOverrideChosen
