@@ -101,6 +101,24 @@ describe('storage faults', () => {
     expect(screen.getAllByText('Earlier doses unknown')).toHaveLength(2);
   });
 
+  test('after a failed read, a tile claims no dose count', async () => {
+    const device = await renderWithFault(
+      storage => (storage.faults.failsReads = true),
+    );
+    await enterMiaAgain(device);
+    await press(/^Mia,/);
+    expect(screen.getAllByText('Check when the last dose was')).toHaveLength(2);
+    expect(screen.queryByText('0/4')).toBeNull();
+  });
+
+  test('after a failed read, the unsaved bar names that cause', async () => {
+    const device = await renderWithFault(
+      storage => (storage.faults.failsReads = true),
+    );
+    await enterMiaAgain(device);
+    expectText(/Your earlier data has to open first/);
+  });
+
   test('a newer version asks for an update', async () => {
     await renderWithFault(storage => storage.values.set('schemaVersion', '2'));
     expectText('Update the app');

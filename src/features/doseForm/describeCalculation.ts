@@ -2,6 +2,7 @@ import { formatMg, formatWeight } from '../../shared/format';
 import { i18n } from '../../shared/i18n';
 import type { Strength } from '../../shared/schemas';
 import {
+  applyDefaultLimitsChoice,
   DRUG_RULES,
   getDeliveredMg,
   getQuantityForMg,
@@ -13,12 +14,19 @@ function getCalculationKind(
   review: DoseReview,
 ): 'byWeight' | 'capped' | 'adult' {
   const { profile, drug, localDate, weightKg, assessment } = review;
-  if (assessment.limits.singleMaxMg < DRUG_RULES[drug].adultSingleMg) {
+  const { adultSingleMg, singleMgPerKg } = DRUG_RULES[drug];
+  if (assessment.limits.singleMaxMg < adultSingleMg) {
     return 'byWeight';
   }
-  return hasAdultLimits({ ...profile, weightKg }, localDate)
-    ? 'adult'
-    : 'capped';
+  const dosingProfile = applyDefaultLimitsChoice(
+    { ...profile, weightKg },
+    localDate,
+  );
+  // An edited entry can have adult limits that the profile no longer has.
+  const isCapped =
+    !hasAdultLimits(dosingProfile, localDate) &&
+    weightKg * singleMgPerKg >= adultSingleMg;
+  return isCapped ? 'capped' : 'adult';
 }
 
 /** "15 mg per kg × 16 kg = 240 mg.", with "up to" when `strength` cannot deliver the dose exactly. */

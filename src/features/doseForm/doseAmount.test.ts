@@ -1,5 +1,5 @@
 import { createLiquidStrength } from '../dosing';
-import { parseAmount, stepQuantity } from './doseAmount';
+import { isZeroText, parseAmount, stepQuantity } from './doseAmount';
 
 const SYRUP = createLiquidStrength(120, 5);
 
@@ -11,13 +11,17 @@ describe('parseAmount', () => {
     });
   });
 
+  test('accepts the unit of the strength', () => {
+    expect(parseAmount('7.5 ml', SYRUP).amount.quantity).toBe(7.5);
+  });
+
   test('reads the text as mg without a strength', () => {
     expect(parseAmount('62,5', null).amount.mg).toBe(62.5);
   });
 
   test.each([
     ['', 'Enter the amount'],
-    ['5 ml', 'Use digits only'],
+    ['5 mg', 'takes ml only'],
     ['-5', 'Use digits only'],
     ['1,000', 'thousands or decimals'],
     ['0', 'less than 1 mg'],
@@ -42,4 +46,16 @@ test.each([
   [0, 0.5, 'up', 0.5],
 ])('stepQuantity(%d, %d, %s) is %d', (quantity, step, direction, expected) => {
   expect(stepQuantity(quantity, step, direction)).toBe(expected);
+});
+
+test.each([
+  ['0', true],
+  ['0,', true],
+  ['.', true],
+  ['0.0', true],
+  ['0.01', false],
+  ['1,000', false],
+  ['', false],
+])('isZeroText("%s") is %s', (text, expected) => {
+  expect(isZeroText(text)).toBe(expected);
 });

@@ -2,7 +2,8 @@ import { formatMg, QUANTITY_DECIMAL_COUNT } from '../../shared/format';
 import { i18n } from '../../shared/i18n';
 import {
   formatNumber,
-  parseDecimal,
+  normalizeDecimalText,
+  parseMeasurement,
   roundToDecimals,
 } from '../../shared/numbers';
 import { DOSE_RANGE_MG, type Strength } from '../../shared/schemas';
@@ -38,16 +39,17 @@ export function parseAmount(
   text: string,
   strength: Strength | null,
 ): AmountResult {
-  const { value, error } = parseDecimal(text);
-  if (error !== null) {
+  const form = strength?.form ?? 'mg';
+  const result = parseMeasurement(text, form === 'liquid' ? 'ml' : form);
+  if (result.error !== null) {
     const message =
-      error === 'empty'
+      result.error === 'empty'
         ? i18n.t('dose:amount.error.empty')
-        : i18n.t(`numberError.${error}`);
+        : result.message;
     return { amount: null, error: message };
   }
   const quantity = roundToDecimals(
-    value,
+    result.value,
     strength ? QUANTITY_DECIMAL_COUNT : MG_DECIMAL_COUNT,
   );
   const mg = strength ? getDeliveredMg(quantity, strength) : quantity;
@@ -66,6 +68,11 @@ export function parseAmount(
     };
   }
   return { amount: { quantity, mg } };
+}
+
+/** Whether `text` is zero, as "0" and "0." are while "0.5" is typed. */
+export function isZeroText(text: string): boolean {
+  return /^(0+|0*[.,]0*)$/.test(normalizeDecimalText(text));
 }
 
 export function getAmountStep(

@@ -1,28 +1,25 @@
 import {
   type DoseEntry,
-  type DoseLimits,
   type Drug,
   type Strength,
   strengthSchema,
 } from '../../shared/schemas';
-import { getDeliveredMg, getDoseLimits, isSameStrength } from '../dosing';
+import { getDoseLimits, isSameStrength } from '../dosing';
 import type { EntryDraft } from '../entryForm';
 import {
   type DoseInput,
   type RootState,
+  selectDosingProfile,
   selectLocalDate,
   selectPreselectedProduct,
   selectProducts,
-  selectProfileById,
 } from '../store';
 import {
-  convertMgToQuantity,
-  type DoseAmount,
-  parseAmount,
-  toAmountText,
-} from './doseAmount';
-
-const PLAUSIBLE_DOSE_FACTOR = 3;
+  type AmountFields,
+  changeAmount,
+  suggestAmountText,
+} from './amountFields';
+import { type DoseAmount, toAmountText } from './doseAmount';
 
 export type DoseSheetRequest = {
   profileId: string;
@@ -33,24 +30,11 @@ export type DoseSheetRequest = {
 /** A saved product, or a preset, which has no `id` until a dose is logged with it. */
 export type DoseProduct = Strength & { id?: string; label?: string };
 
-export type DoseDraft = EntryDraft & {
-  /** Null logs the amount in mg. */
-  product: DoseProduct | null;
-  amountText: string;
-  /** Whether the amount is the calculated one, rather than typed or stored. */
-  isAmountSuggested: boolean;
-  /** The quantity that the last change of strength replaced. */
-  replacedQuantity: number | null;
-};
-
-function suggestAmountText(
-  limits: DoseLimits | undefined,
-  product: DoseProduct | null,
-): string {
-  return !limits || limits.isContraindicated
-    ? ''
-    : toAmountText(convertMgToQuantity(limits.singleMaxMg, product));
-}
+export type DoseDraft = EntryDraft &
+  AmountFields & {
+    /** Null logs the amount in mg. */
+    product: DoseProduct | null;
+  };
 
 /** The entry's own strength, with its product's name while that product still has this strength. */
 function getEntryProduct(
@@ -73,17 +57,16 @@ export function createDoseDraft(
   if (entry) {
     const quantity = entry.ml ?? entry.unitCount;
     const product = quantity === null ? null : getEntryProduct(state, entry);
+    const amountText = toAmountText(product && quantity ? quantity : entry.mg);
     return {
       profileId,
       timeMs: Date.parse(entry.givenAt),
       note: entry.note ?? '',
       product,
-      amountText: toAmountText(product && quantity ? quantity : entry.mg),
-      isAmountSuggested: false,
-      replacedQuantity: null,
+      ...changeAmount(amountText, product),
     };
   }
-  const profile = selectProfileById(state, profileId);
+  const profile = selectDosingProfile(state, profileId);
   const localDate = selectLocalDate(state);
   const product = selectPreselectedProduct(state, profileId, drug);
   return {
@@ -95,50 +78,8 @@ export function createDoseDraft(
       profile && getDoseLimits({ profile, drug, localDate }),
       product,
     ),
-    isAmountSuggested: true,
+    enteredAmount: null,
     replacedQuantity: null,
-  };
-}
-
-export function changeAmount(amountText: string): Partial<DoseDraft> {
-  return { amountText, isAmountSuggested: false, replacedQuantity: null };
-}
-
-/**
- * A new dose keeps its mg, rounded down, so that a stronger product never raises it.
- * An edited dose keeps the ml or units that were swallowed, so that the correction reveals an overdose.
- */
-export function changeProduct(
-  draft: DoseDraft,
-  product: DoseProduct | null,
-  { limits, isEditing }: { limits: DoseLimits; isEditing: boolean },
-): Partial<DoseDraft> {
-  const { amount } = parseAmount(draft.amountText, draft.product);
-  const hasSameUnit = draft.product?.form === product?.form;
-  const hasSameStrength =
-    draft.product && product
-      ? isSameStrength(draft.product, product)
-      : hasSameUnit;
-  if (hasSameStrength || (isEditing && hasSameUnit)) {
-    return { product };
-  }
-
-  const amountText = draft.isAmountSuggested
-    ? suggestAmountText(limits, product)
-    : toAmountText(convertMgToQuantity(amount?.mg ?? 0, product));
-  // "10" typed before any strength was chosen counts as mg, but probably meant ml.
-  const mayBeQuantity =
-    amount !== null &&
-    product !== null &&
-    draft.product === null &&
-    getDeliveredMg(amount.quantity, product) <=
-      PLAUSIBLE_DOSE_FACTOR * limits.singleMaxMg;
-  const isReplaced =
-    (hasSameUnit || mayBeQuantity) && amountText !== draft.amountText;
-  return {
-    product,
-    amountText,
-    replacedQuantity: isReplaced ? (amount?.quantity ?? null) : null,
   };
 }
 

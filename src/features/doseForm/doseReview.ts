@@ -3,6 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { getLocalDate, toTimestamp } from '../../shared/datetime';
 import type { DoseEntry, Drug } from '../../shared/schemas';
 import {
+  applyDefaultLimitsChoice,
   assessDose,
   assessStoredDose,
   calculateDoseStatus,
@@ -95,15 +96,16 @@ export const selectDoseReview = createSelector(
     const assessment = isUnchanged
       ? assessStoredDose(ownEntry, nearbyDoses)
       : assessDose({
-          profile,
+          profile: applyDefaultLimitsChoice(profile, localDate),
           drug,
           localDate,
           candidateDose,
           doses: nearbyDoses.filter(isOtherDose),
           limits: ownEntry?.limits,
         });
+    const today = getLocalDate(nowMs, locale.timeZone);
     const status = calculateDoseStatus({
-      profile,
+      profile: applyDefaultLimitsChoice(profile, today),
       drug,
       doses: [
         ...recentDoses.filter(isOtherDose),
@@ -111,7 +113,7 @@ export const selectDoseReview = createSelector(
       ],
       product: null,
       nowMs,
-      localDate: getLocalDate(nowMs, locale.timeZone),
+      localDate: today,
     });
 
     return {

@@ -1,3 +1,4 @@
+export * from './amountFields';
 export * from './describeCalculation';
 export * from './describeViolations';
 export * from './doseAmount';

@@ -18,3 +18,10 @@ test('an edit keeps the weight and exclusion that were imported while the form w
     name: 'Mia Rose',
   });
 });
+
+test('a weight that is typed again replaces an imported one', () => {
+  const initial = createProfile();
+  const imported = createProfile({ weightKg: 14 });
+  const formFields = { ...initial, isWeightTyped: true };
+  expect(applyProfileEdits(imported, initial, formFields)).toEqual(initial);
+});

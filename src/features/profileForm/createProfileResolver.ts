@@ -1,14 +1,17 @@
 import type { Resolver } from 'react-hook-form';
 
 import type { Profile } from '../../shared/schemas';
-import type { ProfileFields } from '../store';
-import { createProfileFormSchema, type ProfileFormValues } from './profileForm';
+import {
+  createProfileFormSchema,
+  type ProfileFormFields,
+  type ProfileFormValues,
+} from './profileForm';
 
 /** `@hookform/resolvers` would do this, but it makes Metro bundle react-hook-form twice. */
 export function createProfileResolver(
   today: string,
   otherProfiles: readonly Profile[],
-): Resolver<ProfileFormValues, unknown, ProfileFields> {
+): Resolver<ProfileFormValues, unknown, ProfileFormFields> {
   return values => {
     const result = createProfileFormSchema(today, otherProfiles).safeParse(
       values,

@@ -1,15 +1,21 @@
 import { createProfile } from '../../testing/fixtures';
 import {
+  changeWeightText,
   changeWeightUnit,
   createProfileFormSchema,
   createProfileFormValues,
   createWeightInput,
   parseWeight,
-} from './profileForm';
+} from '.';
 
 const TODAY = '2027-01-12';
 
-const typeWeight = (text, unit = 'kg') => ({ text, unit, storedKg: null });
+const typeWeight = (text, unit = 'kg') => ({
+  text,
+  unit,
+  storedKg: null,
+  isTyped: true,
+});
 
 function parseForm(overrides, otherProfiles = []) {
   return createProfileFormSchema(TODAY, otherProfiles).safeParse({
@@ -24,6 +30,7 @@ describe('parseWeight', () => {
   test.each([
     ['12,5', 'kg', 12.5],
     [' 12.5 ', 'kg', 12.5],
+    ['16 kg', 'kg', 16],
     ['1.5', 'kg', 1.5],
     ['200', 'kg', 200],
     ['35', 'lb', 15.876],
@@ -35,7 +42,8 @@ describe('parseWeight', () => {
 
   test.each([
     ['', 'kg', 'Enter the weight. The dose depends on it.'],
-    ['16kg', 'kg', 'Use digits only, such as 12.5.'],
+    ['16 lb', 'kg', 'This field takes kg only. Check the unit.'],
+    ['1.2.3', 'kg', 'Use digits only, such as 12.5.'],
     ['1.4', 'kg', 'Enter a weight from 1.5 to 200 kg.'],
     ['200.1', 'kg', 'Enter a weight from 1.5 to 200 kg.'],
     ['3.3', 'lb', 'Enter a weight from 3.4 to 440.9 lb.'],
@@ -54,6 +62,11 @@ describe('changeWeightUnit', () => {
     expect([input.text, parseWeight(input).weightKg]).toEqual(['35.3', 16]);
   });
 
+  test('keeps a typed number that equals the stored weight', () => {
+    const input = changeWeightText(createWeightInput(20, 'kg'), '20');
+    expect(parseWeight(changeWeightUnit(input, 'lb')).weightKg).toBe(9.072);
+  });
+
   test('keeps a typed number, which then has the new unit', () => {
     expect(changeWeightUnit(typeWeight('70'), 'lb')).toEqual(
       typeWeight('70', 'lb'),
@@ -66,12 +79,23 @@ describe('createProfileFormSchema', () => {
     expect(parseForm({ name: '  Mia \n Rose ' }).data.name).toBe('Mia Rose');
   });
 
+  test('trims invisible characters and keeps the joiner inside an emoji', () => {
+    const name = 'Mia 👩\u200d🚀';
+    expect(parseForm({ name: `\u200b${name}\u200f` }).data.name).toBe(name);
+  });
+
   test('accepts a name of 40 characters', () => {
     expect(parseForm({ name: 'a'.repeat(40) }).success).toBe(true);
   });
 
   test.each([
     [{ name: '  ' }, 'Enter a name.'],
+    [{ name: '\u200b' }, 'Enter a name.'],
+    [{ name: '\u200d \ufe0f' }, 'Enter a name.'],
+    [
+      { name: '😀'.repeat(41) },
+      'A name can have up to 40 characters. This one has 41.',
+    ],
     [
       { name: 'a'.repeat(41) },
       'A name can have up to 40 characters. This one has 41.',

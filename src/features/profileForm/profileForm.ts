@@ -1,22 +1,21 @@
 import { z } from 'zod';
 
-import {
-  formatWeight,
-  formatWeightValue,
-  getNameKey,
-} from '../../shared/format';
+import { countCharacters, getNameKey } from '../../shared/format';
 import { i18n } from '../../shared/i18n';
-import { convertUnitToKg, parseDecimal } from '../../shared/numbers';
 import {
   drugSchema,
   NAME_MAX_LENGTH,
   nameSchema,
   type Profile,
-  WEIGHT_RANGE_KG,
   type WeightUnit,
 } from '../../shared/schemas';
 import { canUseAdultLimits } from '../dosing';
 import type { ProfileFields } from '../store';
+import {
+  createWeightInput,
+  parseWeight,
+  type WeightInput,
+} from './weightInput';
 
 export const LIMITS_CHOICES = ['automatic', 'child', 'adult'] as const;
 export type LimitsChoice = (typeof LIMITS_CHOICES)[number];
@@ -26,69 +25,6 @@ const ADULT_OVERRIDE_BY_CHOICE = {
   child: false,
   adult: true,
 } as const;
-
-/** 1.5 kg prints as 3.3 lb, which is below the range. This value prints as 3.4 lb, the lowest that is accepted. */
-const DISPLAYED_MIN_KG = { kg: WEIGHT_RANGE_KG.min, lb: 1.55 };
-
-export type WeightInput = {
-  text: string;
-  unit: WeightUnit;
-  /** Used while `text` still shows it, so that rounding to the displayed decimals rewrites nothing. */
-  storedKg: number | null;
-};
-
-type WeightResult =
-  { weightKg: number; error: null } | { weightKg: null; error: string };
-
-export function createWeightInput(
-  weightKg: number | null,
-  unit: WeightUnit,
-): WeightInput {
-  const text = weightKg === null ? '' : formatWeightValue(weightKg, unit);
-  return { text, unit, storedKg: weightKg };
-}
-
-function isStoredWeight(
-  input: WeightInput,
-): input is WeightInput & { storedKg: number } {
-  const { text, unit, storedKg } = input;
-  return storedKg !== null && text === formatWeightValue(storedKg, unit);
-}
-
-export function parseWeight(input: WeightInput): WeightResult {
-  if (isStoredWeight(input)) {
-    return { weightKg: input.storedKg, error: null };
-  }
-  const { text, unit } = input;
-  const { value, error } = parseDecimal(text);
-  if (error !== null) {
-    const key =
-      error === 'empty'
-        ? 'profile:error.weightEmpty'
-        : (`numberError.${error}` as const);
-    return { weightKg: null, error: i18n.t(key) };
-  }
-  const weightKg = convertUnitToKg(value, unit);
-  if (weightKg < WEIGHT_RANGE_KG.min || weightKg > WEIGHT_RANGE_KG.max) {
-    const min = formatWeightValue(DISPLAYED_MIN_KG[unit], unit);
-    const max = formatWeight(WEIGHT_RANGE_KG.max, unit);
-    return {
-      weightKg: null,
-      error: i18n.t('profile:error.weightRange', { min, max }),
-    };
-  }
-  return { weightKg, error: null };
-}
-
-/** A stored weight is converted. A typed number is kept, since people type it first and then choose its unit. */
-export function changeWeightUnit(
-  input: WeightInput,
-  unit: WeightUnit,
-): WeightInput {
-  return isStoredWeight(input)
-    ? createWeightInput(input.storedKg, unit)
-    : { ...input, unit };
-}
 
 /** "Adult" falls back to "Automatic" while the weight rules it out. */
 export function resolveLimitsChoice(
@@ -109,6 +45,11 @@ export type ProfileFormValues = {
   excludedDrugs: Profile['excludedDrugs'];
 };
 
+export type ProfileFormFields = ProfileFields & {
+  /** A typed weight counts as checked today, also when it equals the stored one. */
+  isWeightTyped?: boolean;
+};
+
 export function createProfileFormValues(
   profile: Profile | undefined,
   weightUnit: WeightUnit,
@@ -125,15 +66,23 @@ export function createProfileFormValues(
   };
 }
 
+/** Spaces, zero-width characters, direction marks and fillers. A joiner inside a name is part of its spelling, and stays. */
+const BLANK_CLASS = String.raw`\s\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\u2800\u3164`;
+/** A variation selector is blank only at the start, where it modifies no character. */
+const BLANK_EDGES_PATTERN = new RegExp(
+  `^[\\ufe00-\\ufe0f${BLANK_CLASS}]+|[${BLANK_CLASS}]+$`,
+  'g',
+);
+
 const typedNameSchema = z
   .string()
-  .overwrite(name => name.replace(/\s+/g, ' ').trim())
+  .overwrite(name => name.replace(/\s+/g, ' ').replace(BLANK_EDGES_PATTERN, ''))
   .refine(name => name !== '', i18n.t('profile:error.nameEmpty'))
   .refine(name => name === '' || nameSchema.safeParse(name).success, {
     error: ({ input }) =>
       i18n.t('profile:error.nameTooLong', {
         max: NAME_MAX_LENGTH,
-        length: String(input).length,
+        length: countCharacters(String(input)),
       }),
   });
 
@@ -145,14 +94,14 @@ const typedWeightSchema = z
       context.addIssue(error);
       return z.NEVER;
     }
-    return weightKg;
+    return { weightKg, isWeightTyped: input.isTyped };
   });
 
 /** `otherProfiles` guards against adding one person twice, which would split their doses between two sets of timers. */
 export function createProfileFormSchema(
   today: string,
   otherProfiles: readonly Profile[],
-): z.ZodType<Required<ProfileFields>, ProfileFormValues> {
+): z.ZodType<Required<ProfileFormFields>, ProfileFormValues> {
   return z
     .object({
       name: typedNameSchema,
@@ -179,8 +128,8 @@ export function createProfileFormSchema(
     })
     .transform(({ weight, limits, ...fields }) => ({
       ...fields,
-      weightKg: weight,
+      ...weight,
       isAdultOverride:
-        ADULT_OVERRIDE_BY_CHOICE[resolveLimitsChoice(limits, weight)],
+        ADULT_OVERRIDE_BY_CHOICE[resolveLimitsChoice(limits, weight.weightKg)],
     }));
 }

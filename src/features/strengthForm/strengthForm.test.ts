@@ -25,7 +25,12 @@ describe('parseStrengthValues', () => {
   test.each([
     [{ mg: '', ml: '5' }, 'mg', 'Enter the mg on the pack.'],
     [{ mg: '120', ml: '' }, 'ml', 'Enter the ml on the bottle.'],
-    [{ mg: '120mg', ml: '5' }, 'mg', 'Use digits only'],
+    [{ mg: '120ml', ml: '5' }, 'mg', 'takes mg only'],
+    [
+      { mg: '120', ml: '5', label: '😀'.repeat(41) },
+      'label',
+      'This one has 41.',
+    ],
     [{ mg: '1,000', ml: '5' }, 'mg', 'thousands or decimals'],
     [{ mg: '0', ml: '5' }, 'mg', 'from 1 to 5000'],
     [{ mg: '5001', ml: '5' }, 'mg', 'from 1 to 5000'],

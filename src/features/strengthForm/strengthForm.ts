@@ -1,6 +1,10 @@
-import { formatMg, QUANTITY_DECIMAL_COUNT } from '../../shared/format';
+import {
+  countCharacters,
+  formatMg,
+  QUANTITY_DECIMAL_COUNT,
+} from '../../shared/format';
 import { i18n } from '../../shared/i18n';
-import { formatNumber, parseDecimal } from '../../shared/numbers';
+import { formatNumber, parseMeasurement } from '../../shared/numbers';
 import {
   type Drug,
   NAME_MAX_LENGTH,
@@ -49,13 +53,14 @@ export function toStrengthValues(product: Product): StrengthValues {
 }
 
 function parseNumberField(text: string, field: 'mg' | 'ml'): NumberResult {
-  const { value, error } = parseDecimal(text);
-  if (error === 'empty') {
+  const result = parseMeasurement(text, field);
+  if (result.error === 'empty') {
     return { error: i18n.t(`strengths:error.${field}Empty`) };
   }
-  if (error !== null) {
-    return { error: i18n.t(`numberError.${error}`) };
+  if (result.error !== null) {
+    return { error: result.message };
   }
+  const { value } = result;
   const { min, max } = RANGES[field];
   return value < min || value > max
     ? { error: i18n.t('strengths:error.outOfRange', { min, max }) }
@@ -83,7 +88,7 @@ function parseStrength(values: StrengthValues): StrengthResult {
 
 export function parseStrengthValues(values: StrengthValues): StrengthResult {
   const result = parseStrength(values);
-  const { length } = values.label.trim();
+  const length = countCharacters(values.label.trim());
   if (length <= NAME_MAX_LENGTH) {
     return result;
   }

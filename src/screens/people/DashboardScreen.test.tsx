@@ -161,6 +161,22 @@ describe('the notices', () => {
     expect(screen.queryByText('Has Mia’s weight changed?')).toBeNull();
   });
 
+  test('a stale weight that is typed again counts as confirmed', async () => {
+    await openDashboard({
+      profile: { weightUpdatedAt: '2026-10-01T09:00:00.000Z' },
+    });
+    await press('Update weight');
+    await typeText('Weight', '');
+    await typeText('Weight', '16');
+    await press('Save');
+    expectText('Mia saved');
+    expect(
+      screen.queryByText('Has Mia’s weight changed?', {
+        includeHiddenElements: true,
+      }),
+    ).toBeNull();
+  });
+
   test('an episode without an entry for 3 days can end at its last entry', async () => {
     const device = await openDashboard(
       { doses: [createDose()] },

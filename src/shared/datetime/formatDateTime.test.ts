@@ -64,6 +64,27 @@ describe('formatTimeWithDay at 00:10 on 2027-01-12 in New York', () => {
   });
 });
 
+describe('formatTimeWithDay on the night that Berlin repeats 02:30', () => {
+  const locale = { ...LONDON_LOCALE, timeZone: 'Europe/Berlin' };
+
+  test.each([
+    [
+      '30T23:30+02:00',
+      '31T02:30+01:00',
+      '02:30 tomorrow (after the clocks go back)',
+    ],
+    ['31T02:45+02:00', '31T02:30+01:00', '02:30 (after the clocks go back)'],
+    ['31T01:00+02:00', '31T02:30+02:00', '02:30 (before the clocks go back)'],
+    ['31T02:10+01:00', '31T02:30+01:00', '02:30'],
+    ['31T01:00+02:00', '31T03:00+01:00', '03:00'],
+    ['31T02:45+02:00', '31T02:30+02:00', '02:30'],
+  ])('at %s shows %s as "%s"', (now, time, expected) => {
+    const epochMs = Date.parse(`2027-10-${time}`);
+    const nowMs = Date.parse(`2027-10-${now}`);
+    expect(formatTimeWithDay(epochMs, nowMs, locale)).toBe(expected);
+  });
+});
+
 test.each([
   ['2026-11-18', '2026-11-18', 'dayMonth', '18 Nov', LONDON_LOCALE],
   ['2026-11-08', '2026-11-21', 'dayMonth', '8–21 Nov', LONDON_LOCALE],

@@ -1,7 +1,12 @@
 import moment from 'moment';
 
 import { i18n } from '../i18n';
-import { countDaysBetween, getLocalDate } from './localTime';
+import {
+  countDaysBetween,
+  findEpochsMs,
+  getLocalDate,
+  getLocalDateTime,
+} from './localTime';
 import type { DeviceLocale } from './types';
 import { getUtcOffsetMs } from './utcOffset';
 
@@ -59,8 +64,7 @@ export function formatDay(
   }
 }
 
-/** "14:00" on the day of `nowMs`; otherwise "23:50 yesterday" or "09:00 on Tue 12 Jan". */
-export function formatTimeWithDay(
+function formatRelativeDayTime(
   epochMs: number,
   nowMs: number,
   locale: DeviceLocale,
@@ -76,6 +80,42 @@ export function formatTimeWithDay(
   return dayDistance === 1
     ? i18n.t('format:timeOnAdjacentDay', { time, day })
     : i18n.t('format:timeOnDate', { time, day });
+}
+
+/** Which of two equal wall-clock times `epochMs` is, while both it and the clock change are after `nowMs`. */
+function findRepeatedTimePosition(
+  epochMs: number,
+  nowMs: number,
+  timeZone: string,
+): 'first' | 'second' | null {
+  if (epochMs <= nowMs) {
+    return null;
+  }
+  const [, secondMs] = findEpochsMs(
+    getLocalDateTime(epochMs, timeZone),
+    timeZone,
+  );
+  if (
+    secondMs === undefined ||
+    getUtcOffsetMs(secondMs, timeZone) === getUtcOffsetMs(nowMs, timeZone)
+  ) {
+    return null;
+  }
+  return epochMs === secondMs ? 'second' : 'first';
+}
+
+/**
+ * "14:00" on the day of `nowMs`; otherwise "23:50 yesterday" or "09:00 on Tue 12 Jan".
+ * A future time that occurs twice says which one it is: "02:30 (after the clocks go back)".
+ */
+export function formatTimeWithDay(
+  epochMs: number,
+  nowMs: number,
+  locale: DeviceLocale,
+): string {
+  const time = formatRelativeDayTime(epochMs, nowMs, locale);
+  const position = findRepeatedTimePosition(epochMs, nowMs, locale.timeZone);
+  return position ? i18n.t(`format:repeatedTime.${position}`, { time }) : time;
 }
 
 /** "18–21 Nov", "30 Nov – 2 Dec"; with `style` medium, or across years, the year is included. */

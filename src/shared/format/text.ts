@@ -11,3 +11,8 @@ export function getNameKey(name: string): string {
     .trim()
     .toLowerCase();
 }
+
+/** Counts code points, as the length limits of the stored schemas do. */
+export function countCharacters(text: string): number {
+  return [...text].length;
+}

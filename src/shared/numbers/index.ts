@@ -1,3 +1,4 @@
 export * from './decimals';
 export * from './parseDecimal';
+export * from './parseMeasurement';
 export * from './weight';

@@ -14,6 +14,9 @@ test.each([
   ['１２，５', 12.5],
   ['١٢٫٥', 12.5],
   ['۱۲٫۵', 12.5],
+  ['١٢،٥', 12.5],
+  ['\u200e12.5\u200f', 12.5],
+  ['\u202a12.5\u202c', 12.5],
 ])('parses "%s" as %d', (text, value) => {
   expect(parseDecimal(text)).toEqual({ value, error: null });
 });

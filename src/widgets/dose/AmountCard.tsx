@@ -7,6 +7,7 @@ import {
   describeViolations,
   type DoseReview,
   getAmountStep,
+  isZeroText,
 } from '../../features/doseForm';
 import { formatMg, formatQuantity, formatStrength } from '../../shared/format';
 import type { Strength } from '../../shared/schemas';
@@ -41,7 +42,11 @@ export function AmountCard({
   const { singleMaxMg } = assessment.limits;
   const unit = strength?.form ?? 'mg';
   const quantity = amount?.quantity ?? 0;
-  const error = submitCount > 0 ? amountResult.error : undefined;
+  const isZero = isZeroText(text);
+  const isIncomplete = isZero || text.trim() === '';
+  const error =
+    submitCount > 0 || !isIncomplete ? amountResult.error : undefined;
+  const prompt = t(isZero ? 'amount.zeroPrompt' : 'amount.prompt');
   const equation =
     amount &&
     strength &&
@@ -82,7 +87,7 @@ export function AmountCard({
             </>
           ) : (
             <Text color="textSecondary" isCentered>
-              {t(amount ? 'amount.mgOnly' : 'amount.prompt')}
+              {amount ? t('amount.mgOnly') : !error && prompt}
             </Text>
           )}
         </Row>

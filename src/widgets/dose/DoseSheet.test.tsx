@@ -109,6 +109,15 @@ describe('the amount', () => {
     expect(readDoses(device)).toEqual([]);
   });
 
+  test('names the cause before Save, and shows no error for a leading zero', async () => {
+    await openSheet();
+    await typeText('Amount in ml', '9999');
+    expectText(/This is more than/);
+    await typeText('Amount in ml', '0.');
+    expectText('Enter an amount above zero');
+    expect(screen.queryByText(/This is less than/)).toBeNull();
+  });
+
   test('steps by half tablets', async () => {
     const device = await openSheet({
       profile: { birthDate: '1990-01-01', weightKg: 70 },

@@ -73,7 +73,7 @@ export function DoseSheet({ request, onDone }: Props): ReactElement | null {
         strength={draft.product}
         text={draft.amountText}
         submitCount={submitCount}
-        onChange={text => updateDraft(changeAmount(text))}
+        onChange={text => updateDraft(changeAmount(text, draft.product))}
       />
       <DoseCalculation review={review} strength={draft.product} />
       <ProductField

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { MedicationState } from './useMedicationState';
 import {
+  selectAreEarlierDosesUnknown,
   selectNowMs,
   useAppSelector,
   useDeviceLocale,
@@ -32,9 +33,10 @@ export function DoseCounter({
   const formatDayOf = useDayFormatter();
   const { windowDoseCount: used, lastDoseAtMs } = status;
   const max = status.limits.dailyMaxCount;
+  const areEarlierDosesUnknown = useAppSelector(selectAreEarlierDosesUnknown);
   const lastDose = useAppSelector(state => {
     if (lastDoseAtMs === null) {
-      return t('tile.noDose');
+      return t(areEarlierDosesUnknown ? 'tile.lastDoseUnknown' : 'tile.noDose');
     }
     const nowMs = selectNowMs(state);
     const time =
@@ -44,6 +46,11 @@ export function DoseCounter({
     return t('tile.lastDose', { time });
   });
   const isAtLimit = availability === 'atLimit';
+  const isCountKnown = !areEarlierDosesUnknown || isAtLimit;
+  const minCount = !isCountKnown && used > 0 && t('tile.minCount', { used });
+  const spokenCount = isCountKnown
+    ? t('spoken.count', { used, max })
+    : minCount;
   const usedMark = {
     backgroundColor: colors.tones[isAtLimit ? 'high' : drug].text,
   };
@@ -52,10 +59,10 @@ export function DoseCounter({
     <Fill
       accessible
       role="group"
-      aria-label={`${t('spoken.count', { used, max })}. ${lastDose}`}
+      aria-label={[spokenCount, lastDose].filter(Boolean).join('. ')}
     >
       {/* A count out of a maximum would suggest that doses remain. */}
-      {availability !== 'notSuitable' && (
+      {availability !== 'notSuitable' && isCountKnown && (
         <Row wraps gap={6} rowGap={0}>
           <Row gap={3}>
             {Array.from({ length: max }, (_, index) => (
@@ -73,6 +80,7 @@ export function DoseCounter({
           )}
         </Row>
       )}
+      {minCount && <Text weight="semibold">{minCount}</Text>}
       {isAtLimit && (
         <Text variant="caption" weight="semibold" color="high">
           {t('tile.atLimit')}

@@ -4,6 +4,7 @@ import {
   formatProduct,
   formatQuantity,
   formatWeight,
+  roundUpWeightKg,
 } from '../../shared/format';
 import { i18n } from '../../shared/i18n';
 import type { Drug, Product, WeightUnit } from '../../shared/schemas';
@@ -30,7 +31,10 @@ export function describeDoseAmount(
       `dashboard:tile.contraindication.${contraindication ?? 'excluded'}`,
       {
         months: DRUG_RULES[drug].minAgeMonths,
-        weight: formatWeight(DRUG_RULES[drug].minWeightKg, weightUnit),
+        weight: formatWeight(
+          roundUpWeightKg(DRUG_RULES[drug].minWeightKg, weightUnit),
+          weightUnit,
+        ),
       },
     );
     return { amount: null, mg: null, caption, isStrengthTooHigh: false };

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import {
+  changeWeightText,
   changeWeightUnit,
   parseWeight,
   type ProfileFormValues,
@@ -78,7 +79,7 @@ function WeightField(): ReactElement {
       suffix={weightKg === null ? undefined : formatWeight(weightKg, otherUnit)}
       error={fieldState.error?.message}
       submitCount={submitCount}
-      onChangeText={text => field.onChange({ ...input, text })}
+      onChangeText={text => field.onChange(changeWeightText(input, text))}
       accessory={
         <WeightUnitControl
           label={t('weightUnit')}

@@ -2,10 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { needsLimitsChoice } from '../../features/dosing';
-import { applyProfileEdits } from '../../features/profileForm';
+import {
+  applyProfileEdits,
+  type ProfileFormFields,
+} from '../../features/profileForm';
 import {
   addProfile,
-  type ProfileFields,
+  confirmWeight,
   updateProfile,
   useAppDispatch,
   useLocalDate,
@@ -16,7 +19,7 @@ import { useLimitsQuestion } from './useLimitsQuestion';
 import { useWeightQuestion } from './useWeightQuestion';
 
 type SaveProfile = (
-  fields: ProfileFields,
+  fields: ProfileFormFields,
   enteredUnit: WeightUnit,
 ) => Promise<boolean>;
 
@@ -56,6 +59,9 @@ export function useSaveProfile(profile: Profile | undefined): SaveProfile {
     const fields = { ...weighedFields, isAdultOverride };
     if (profile) {
       dispatch(updateProfile(profile.id, fields));
+      if (formFields.isWeightTyped && weightKg === profile.weightKg) {
+        dispatch(confirmWeight(profile.id));
+      }
       showToast({ message: t('saved', { name: fields.name }) });
     } else {
       dispatch(addProfile(fields));

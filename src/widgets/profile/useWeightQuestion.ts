@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { checkWeightPlausibility } from '../../features/dosing';
+import { getWeightAnswers } from '../../features/profileForm';
 import { useLocalDate } from '../../features/store';
 import { formatAge } from '../../shared/datetime';
 import { formatWeight } from '../../shared/format';
@@ -29,26 +30,16 @@ export function useWeightQuestion(): ConfirmWeight {
       return weightKg;
     }
     const weight = formatWeight(weightKg, enteredUnit);
-    const suggestion = check.status === 'otherUnit' && {
-      weightKg: check.weightKg,
-      weight: formatWeight(check.weightKg, check.unit),
-    };
+    const suggested = check.status === 'otherUnit' ? check : null;
     return askQuestion({
       icon: 'scale',
-      title: suggestion
-        ? t('otherUnitTitle', { weight: suggestion.weight })
+      title: suggested
+        ? t('otherUnitTitle', {
+            weight: formatWeight(suggested.weightKg, suggested.unit),
+          })
         : t('implausibleTitle'),
       message: t('message', { weight, age: formatAge(birthDate, localDate) }),
-      answers: [
-        suggestion
-          ? {
-              value: suggestion.weightKg,
-              title: t('use', { weight: suggestion.weight }),
-              variant: 'primary',
-            }
-          : { value: undefined, title: t('change'), variant: 'primary' },
-        { value: weightKg, title: t('keep', { weight }), variant: 'secondary' },
-      ],
+      answers: getWeightAnswers({ weightKg, unit: enteredUnit }, suggested),
     });
   };
 }

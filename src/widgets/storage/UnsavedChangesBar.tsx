@@ -6,15 +6,18 @@ import { selectStorageStatus, useAppSelector } from '../../features/store';
 import { createStyles, spacing } from '../../shared/theme';
 import { Fill, Icon, Text, Touchable, useAnnouncement } from '../../shared/ui';
 
-/** Shown on every screen from a failed write until the next successful one. */
+/** Shown on every screen while a change is not stored, after a failed write or read. */
 export function UnsavedChangesBar(): ReactElement | null {
   const { t } = useTranslation('storage');
   const styles = useStyles();
   const persistence = usePersistence();
-  const hasUnsavedChanges = useAppSelector(
-    state => selectStorageStatus(state).hasUnsavedChanges,
+  const { hasUnsavedChanges, readStatus } = useAppSelector(selectStorageStatus);
+  const message = t(
+    readStatus === 'readFailed'
+      ? 'notSaved.readFailedMessage'
+      : 'notSaved.message',
   );
-  const label = `${t('notSaved.title')}. ${t('notSaved.message')}`;
+  const label = `${t('notSaved.title')}. ${message}`;
 
   useAnnouncement(hasUnsavedChanges ? label : null);
 
@@ -33,7 +36,7 @@ export function UnsavedChangesBar(): ReactElement | null {
           {t('notSaved.title')}
         </Text>
         <Text variant="tabLabel" weight="regular">
-          {t('notSaved.message')}
+          {message}
         </Text>
       </Fill>
       <Icon name="rotate-ccw" size={20} color="warning" />
