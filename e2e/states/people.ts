@@ -51,6 +51,17 @@ export const PEOPLE_STATES: AppState[] = [
     isScreenshotOnly: true,
   },
   {
+    name: 'overdose',
+    steps: [
+      pressControl(/^Log ibuprofen for Mia/),
+      fillField('Amount in ml', '40'),
+      pressControl('Save dose'),
+      pressControl('Log anyway'),
+    ],
+    expectedText: 'Mia may have had too much',
+    isScreenshotOnly: true,
+  },
+  {
     name: 'dose-logged',
     steps: [pressControl(/^Log ibuprofen for Mia/), pressControl('Save dose')],
     expectedText: 'Ibuprofen logged for Mia',

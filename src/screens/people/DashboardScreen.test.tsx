@@ -127,15 +127,8 @@ describe('the header', () => {
 });
 
 describe('the notices', () => {
-  test('a corrected weight that reveals an overdose says to call now', async () => {
-    await openDashboard({
-      profile: { weightKg: 35 },
-      doses: [createDose({ mg: 516 })],
-    });
-    expect(screen.queryByText('Mia may have had too much')).toBeNull();
-    await press('Edit Mia');
-    await typeText('Weight', '15.9');
-    await press('Save');
+  test('an overdose in the last 24 h says to call now', async () => {
+    await openDashboard({ doses: [createDose({ mg: 516 })] });
     expectText('Mia may have had too much');
   });
 
@@ -170,6 +163,7 @@ describe('the notices', () => {
     await typeText('Weight', '16');
     await press('Save');
     expectText('Mia saved');
+    await press(/^Mia,/);
     expect(
       screen.queryByText('Has Mia’s weight changed?', {
         includeHiddenElements: true,

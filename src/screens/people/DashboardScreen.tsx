@@ -15,11 +15,11 @@ import {
   Screen,
   ScreenScroll,
 } from '../../shared/ui';
+import { OverdoseNotice } from '../../widgets/common/OverdoseNotice';
 import { useScreenProfile } from '../../widgets/common/useScreenProfile';
 import { EpisodeAdvice } from '../../widgets/dashboard/EpisodeAdvice';
 import { EpisodeHeader } from '../../widgets/dashboard/EpisodeHeader';
 import { InactiveEpisodeNotice } from '../../widgets/dashboard/InactiveEpisodeNotice';
-import { OverdoseNotice } from '../../widgets/dashboard/OverdoseNotice';
 import { PersonSwitcher } from '../../widgets/dashboard/PersonSwitcher';
 import { ProfileNotices } from '../../widgets/dashboard/ProfileNotices';
 import { useEndEpisode } from '../../widgets/dashboard/useEndEpisode';

@@ -9,6 +9,7 @@ import {
 import {
   advanceTime,
   answerPicker,
+  expectText,
   getAnnouncements,
   press,
   readStoredCollection,
@@ -146,10 +147,33 @@ describe('editing a person', () => {
     expect(readProfile(device)).toEqual(createProfile());
   });
 
+  test('saving returns to the list', async () => {
+    await openEditForm();
+    await press('Save');
+    expect(screen.getByRole('heading', { name: 'People' })).toBeOnTheScreen();
+  });
+
+  test('a corrected weight that reveals an overdose says to call now', async () => {
+    await openEditForm({
+      profiles: [createProfile({ weightKg: 35 })],
+      episodes: [createEpisode()],
+      doses: [createDose({ mg: 516 })],
+    });
+    expect(
+      screen.queryByText('Mia may have had too much', {
+        includeHiddenElements: true,
+      }),
+    ).toBeNull();
+    await typeText('Weight', '15.9');
+    await press('Save');
+    expectText('Mia may have had too much');
+  });
+
   test('an excluded drug is not suitable on the Dashboard', async () => {
     await openEditForm();
     await press('Avoid ibuprofen', 'checkbox');
     await press('Save');
+    await press(/^Mia,/);
     expect(
       screen.getByLabelText(/^Ibuprofen, not suitable, ask a doctor/),
     ).toBeOnTheScreen();

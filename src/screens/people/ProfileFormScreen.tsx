@@ -72,7 +72,7 @@ export function ProfileFormScreen({
     }
     isFinishingRef.current = true;
     if (await saveProfile(fields, form.getValues('weight').unit)) {
-      navigation.goBack();
+      navigation.popToTop();
     } else {
       isFinishingRef.current = false;
     }

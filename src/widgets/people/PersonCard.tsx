@@ -22,6 +22,7 @@ import {
   useTheme,
 } from '../../shared/theme';
 import { Card, Icon, PersonBadge, Row, Text, Touchable } from '../../shared/ui';
+import { OverdoseNotice } from '../common/OverdoseNotice';
 import { useAgeAndWeight } from '../common/useAgeAndWeight';
 import { useDayFormatter } from '../common/useDayFormatter';
 import { InactiveEpisodeNotice } from '../dashboard/InactiveEpisodeNotice';
@@ -90,6 +91,7 @@ export const PersonCard = memo(function ProfileCard({
             : t('card.noEpisode')}
           {latest && <LastReadingText latest={latest} />}
         </Text>
+        <OverdoseNotice profile={profile} />
         {latest && <UrgentAdvice profile={profile} latest={latest} />}
         <Row stacking="stretch" style={styles.pills}>
           {DRUGS.map(drug => (

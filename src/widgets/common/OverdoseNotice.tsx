@@ -7,7 +7,7 @@ import {
   useLocalDate,
 } from '../../features/store';
 import type { Profile } from '../../shared/schemas';
-import { ViolationNotice } from '../common/ViolationNotice';
+import { ViolationNotice } from './ViolationNotice';
 
 type Props = { profile: Profile };
 
