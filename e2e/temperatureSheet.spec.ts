@@ -1,4 +1,4 @@
-import { expect, test } from '@playwright/test';
+import { expect, type Page, test } from '@playwright/test';
 
 import { getControl, openApp, press, typeText } from './support/app';
 
@@ -16,6 +16,18 @@ const EXPECTED_TEXT_BY_KEYS = {
   '99': 'Use 99 °F',
 };
 
+/** Unlike `press`, this never scrolls the key into view. */
+async function tapKey(page: Page, name: string) {
+  const { x, y, width, height } = (await getControl(page, name).boundingBox())!;
+  await page.touchscreen.tap(x + width / 2, y + height / 2);
+}
+
+/** A trial click waits until the sheet is at rest. Close is at the top, so nothing scrolls. */
+async function getSettledKeyBounds(page: Page) {
+  await getControl(page, 'Close').click({ trial: true });
+  return getControl(page, '0').boundingBox();
+}
+
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
 test('the keypad keeps its position while advice and errors appear', async ({
@@ -24,30 +36,23 @@ test('the keypad keeps its position while advice and errors appear', async ({
   await openApp(page, { scenario: 'edgeCases' });
   await typeText(page, 'Search', 'Ada');
   const sheet = getControl(page, 'Temperature for Ada', 'dialog');
-  const backspace = getControl(page, 'Delete last digit');
-  // A click scrolls a displaced key back into view, which moves the heading instead.
-  const getBounds = async () => [
-    await sheet.getByRole('heading').boundingBox(),
-    await backspace.boundingBox(),
-  ];
 
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
     await press(page, /^Log temperature for Ada/);
-    await backspace.click();
-    const expectedBounds = await getBounds();
+    const expectedBounds = await getSettledKeyBounds(page);
 
     for (const [keys, text] of Object.entries(EXPECTED_TEXT_BY_KEYS)) {
       for (const key of keys) {
-        await press(page, key);
+        await tapKey(page, key);
       }
       await expect(sheet.getByText(text)).toBeInViewport({ ratio: 1 });
-      // A click waits for a resizing sheet to settle.
-      await press(page, 'Decimal point');
-      expect(await getBounds(), `${keys} at width ${viewport.width}`).toEqual(
-        expectedBounds,
-      );
-      await backspace.click({ clickCount: keys.length + 1 });
+      expect(
+        await getSettledKeyBounds(page),
+        `${keys} at width ${viewport.width}`,
+      ).toEqual(expectedBounds);
+      await tapKey(page, 'Delete last digit');
+      await tapKey(page, 'Delete last digit');
     }
     await press(page, 'Close');
     await press(page, 'Discard');
