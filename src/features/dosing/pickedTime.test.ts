@@ -55,6 +55,12 @@ describe('resolvePickedTime', () => {
       '2027-10-31T02:30+02:00',
     ],
     [
+      'takes the later instant when it is 5 min ahead',
+      '2027-10-31 02:30',
+      '2027-10-31T02:25+01:00',
+      '2027-10-31T02:30+01:00',
+    ],
+    [
       'moves a skipped time forward',
       '2027-03-28 02:30',
       '2027-03-28T08:00+02:00',
@@ -145,6 +151,22 @@ describe('a picker that opened on an earlier value', () => {
       }).time,
     ).toBe('2027-01-12T08:00');
   });
+
+  test.each([
+    ['2027-01-14T02:59', '2027-01-13T03:00'],
+    ['2027-01-14T03:00', '2027-01-12T03:00'],
+  ])(
+    'at %s reads 23:30 on the 12th changed to 03:00 as %s',
+    (now, expected) => {
+      expect(
+        resolveFromInitialTime({
+          initial: '2027-01-12T23:30',
+          picked: '2027-01-12T03:00',
+          now,
+        }).time,
+      ).toBe(expected);
+    },
+  );
 
   test('keeps the day of 22:00 today changed to 09:00', () => {
     expect(
