@@ -7,10 +7,10 @@ import { Keyboard } from 'react-native';
 import {
   createProfileFormValues,
   createProfileResolver,
+  type ProfileFormFields,
 } from '../../features/profileForm';
 import {
   deleteProfile,
-  type ProfileFields,
   selectNextBadgeIndex,
   selectProfiles,
   useAppSelector,
@@ -66,7 +66,7 @@ export function ProfileFormScreen({
     }
   });
 
-  async function handleSave(fields: ProfileFields): Promise<void> {
+  async function handleSave(fields: ProfileFormFields): Promise<void> {
     if (isFinishingRef.current) {
       return;
     }

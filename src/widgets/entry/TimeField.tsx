@@ -6,7 +6,6 @@ import { StyleSheet } from 'react-native';
 import { FUTURE_TOLERANCE_MS, resolvePickedTime } from '../../features/dosing';
 import { useDeviceLocale, useNowMs } from '../../features/store';
 import {
-  findEpochsMs,
   formatElapsedTime,
   formatTimeWithDay,
   getLocalDate,
@@ -69,7 +68,7 @@ export function TimeField({
       timeMs ?? nowMs,
     );
     // A future time is kept, and `findEntryErrors` reports it.
-    onChange(epochMs ?? findEpochsMs(picked, timeZone)[0]);
+    onChange(epochMs);
   }
 
   return (
