@@ -1,9 +1,9 @@
-import { LOG_ANYWAY_DELAY_MS } from '../widgets/dose/DoseWarningSheet';
+import { DOUBLE_TAP_MS } from '../shared/ui';
 import { advanceTime, press } from './renderApp';
 
 /** Overrides the open dose warning, once its button is enabled. */
 export async function logAnyway() {
-  await advanceTime(LOG_ANYWAY_DELAY_MS);
+  await advanceTime(DOUBLE_TAP_MS);
   await press('Log anyway');
 }
 

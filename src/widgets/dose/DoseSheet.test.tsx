@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createLiquidStrength } from '../../features/dosing';
+import { DOUBLE_TAP_MS } from '../../shared/ui';
 import { logAnyway } from '../../testing/entrySteps';
 import {
   createDose,
@@ -19,7 +20,6 @@ import {
   resumeAt,
   typeText,
 } from '../../testing/renderApp';
-import { LOG_ANYWAY_DELAY_MS } from './DoseWarningSheet';
 
 const SYRUP_DOSE = createDose({
   ml: 10,
@@ -70,7 +70,7 @@ async function pressTwice(name) {
     fireEvent.press(button);
     fireEvent.press(button);
   });
-  await advanceTime(LOG_ANYWAY_DELAY_MS);
+  await advanceTime(DOUBLE_TAP_MS);
 }
 
 const readDoses = device => readStoredCollection(device, 'doses');
@@ -387,7 +387,7 @@ describe('the blocking warning', () => {
 
   test('"Log anyway" stores one flagged entry on a double tap', async () => {
     const device = await openWarning();
-    await advanceTime(LOG_ANYWAY_DELAY_MS);
+    await advanceTime(DOUBLE_TAP_MS);
     await pressTwice('Log anyway');
     expect(readDoses(device).map(dose => dose.flagReason)).toEqual([
       null,
@@ -405,7 +405,7 @@ describe('the blocking warning', () => {
   test('closes without storing once the dose is allowed', async () => {
     const device = await openWarning();
     await resumeAt('2027-01-12T14:00:00Z');
-    await advanceTime(LOG_ANYWAY_DELAY_MS);
+    await advanceTime(DOUBLE_TAP_MS);
     expect(screen.queryByText('Log anyway')).toBeNull();
     expect(readDoses(device)).toHaveLength(1);
   });

@@ -11,15 +11,13 @@ import { useAppSelector } from '../../features/store';
 import type { FlagReason } from '../../shared/schemas';
 import {
   Button,
+  DOUBLE_TAP_MS,
   Notice,
   PromptSheet,
   Text,
   useAnnouncement,
 } from '../../shared/ui';
 import { WaitPill } from '../common/WaitPill';
-
-/** "Log anyway" appears where Save was. It stays disabled for longer than a slow double tap takes. */
-export const LOG_ANYWAY_DELAY_MS = 800;
 
 type Props = {
   draft: DoseDraft;
@@ -45,8 +43,9 @@ export function DoseWarningSheet({
     ? t('warning.urgent', { name: review.profile.name })
     : null;
 
+  // Unlike the prompt's guard against touches, this also stops a screen reader's repeated activation.
   useEffect(() => {
-    const timeout = setTimeout(() => setCanOverride(true), LOG_ANYWAY_DELAY_MS);
+    const timeout = setTimeout(() => setCanOverride(true), DOUBLE_TAP_MS);
     return () => clearTimeout(timeout);
   }, []);
   useEffect(() => {
