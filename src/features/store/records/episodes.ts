@@ -86,7 +86,7 @@ export function joinNotes(
   }
   return first.includes(second)
     ? first
-    : `${first}\n${second}`.slice(0, NOTE_MAX_LENGTH);
+    : [...`${first}\n${second}`].slice(0, NOTE_MAX_LENGTH).join('');
 }
 
 /** Merges a person's active episodes into the one that started first; on a tie, the lowest id. */
