@@ -28,5 +28,6 @@ function findChromium(): string {
 
 export const CHROMIUM_LAUNCH_OPTIONS = {
   executablePath: findChromium(),
-  args: ['--disable-quic'],
+  // Hinting would round the glyph widths, which a phone does not do.
+  args: ['--disable-quic', '--font-render-hinting=none'],
 };
