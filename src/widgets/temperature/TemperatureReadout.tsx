@@ -7,7 +7,7 @@ import type { SheetAdvice } from '../../features/temperatureForm';
 import type { TemperatureUnit } from '../../shared/schemas';
 import { spacing, textVariants, useTheme } from '../../shared/theme';
 import { Field, Row, Tag, Text, useAnnouncement } from '../../shared/ui';
-import { useBandAppearance } from '../common/temperatureBands';
+import { TONE_BY_BAND, useBandAppearance } from '../common/temperatureBands';
 import { ReadingAdvice } from './ReadingAdvice';
 import { useStatusHeight } from './useStatusHeight';
 
@@ -27,6 +27,17 @@ function BandTag({ celsius, spokenValue }: BandTagProps): ReactElement {
   const band = useBandAppearance(celsius);
   useAnnouncement(`${spokenValue}, ${band.title}`);
   return <Tag {...band} />;
+}
+
+/** Stands beside the value while advice takes the status row. "Normal" would contradict the advice, and large text leaves no room. */
+function InlineBandTag({ celsius }: { celsius: number }): ReactElement | null {
+  const band = useBandAppearance(celsius);
+  const { isLargeText } = useTheme();
+  return isLargeText || band.tone === TONE_BY_BAND.normal ? null : (
+    <View style={styles.inlineTag}>
+      <Tag {...band} />
+    </View>
+  );
 }
 
 /** The value as it is typed, with its band, advice or error. All of them take the same height. */
@@ -69,6 +80,7 @@ export function TemperatureReadout({
             <Text variant="heading" weight="semibold">
               {t(`format:temperatureUnit.${unit}`)}
             </Text>
+            {advice && reading && <InlineBandTag celsius={reading.celsius} />}
           </Row>
           {!error && advice && (
             <ReadingAdvice advice={advice} spokenPrefix={`${spokenValue}.`} />
@@ -94,5 +106,6 @@ export function TemperatureReadout({
 const styles = StyleSheet.create({
   centered: { alignItems: 'center' },
   value: { alignItems: 'baseline', alignSelf: 'center' },
+  inlineTag: { alignSelf: 'center', marginLeft: spacing.xs },
   status: { alignItems: 'center', justifyContent: 'center' },
 });

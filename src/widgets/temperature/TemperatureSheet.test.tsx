@@ -120,6 +120,13 @@ describe('while typing', () => {
     expectText(/^Get medical help now/);
   });
 
+  test('a very high reading shows its band with the advice', async () => {
+    await openSheet();
+    await typeReading('408');
+    expectText('Very high');
+    expectText('Seek medical advice.');
+  });
+
   test('advice replaces the "Normal" tag and opens its full text', async () => {
     await openSheet({ profile: { birthDate: '2026-11-20', weightKg: 5 } });
     await typeReading('355');
