@@ -2,21 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AdviceSeverity } from '../../features/temperature';
-import { Button, Notice, SheetLayout, useSheets } from '../../shared/ui';
-import { HelpGuide } from './HelpGuide';
+import { Button, Notice, useSheets } from '../../shared/ui';
+import { HelpSheet } from './HelpSheet';
 
 type Props = { message: string; severity: AdviceSeverity };
 
-function HelpSheet(): ReactElement {
-  const { t } = useTranslation('guidance');
-  return (
-    <SheetLayout title={t('help.title')}>
-      <HelpGuide />
-    </SheetLayout>
-  );
-}
-
-/** Medical advice, with a button that opens "When to get help". It works in a sheet too. */
+/** Medical advice, with a button that opens "When to get help". */
 export function AdviceNotice({ message, severity }: Props): ReactElement {
   const { t } = useTranslation('guidance');
   const { openSheet } = useSheets();

@@ -7,13 +7,12 @@ import {
   Fill,
   Icon,
   Notice,
-  SheetLayout,
   Text,
   Touchable,
   useAnnouncement,
   useSheets,
 } from '../../shared/ui';
-import { HelpGuide } from '../guidance/HelpGuide';
+import { HelpSheet } from '../guidance/HelpSheet';
 import { useStatusHeight } from './useStatusHeight';
 
 type Props = {
@@ -36,10 +35,9 @@ export function ReadingAdvice({ advice, spokenPrefix }: Props): ReactElement {
 
   function openHelpSheet(): void {
     openSheet(() => (
-      <SheetLayout title={helpTitle}>
+      <HelpSheet>
         <Notice tone="warning" {...{ isUrgent, message }} />
-        <HelpGuide />
-      </SheetLayout>
+      </HelpSheet>
     ));
   }
 
