@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { logAnyway } from '../../testing/entrySteps';
 import {
   createDose,
   createEpisode,
@@ -10,6 +11,7 @@ import {
 import {
   advanceTime,
   expectText,
+  getAnnouncements,
   press,
   readStoredCollection,
   renderApp,
@@ -130,6 +132,19 @@ describe('the notices', () => {
   test('an overdose in the last 24 h says to call now', async () => {
     await openDashboard({ doses: [createDose({ mg: 516 })] });
     expectText('Mia may have had too much');
+  });
+
+  test('a logged overdose is announced once', async () => {
+    await openDashboard();
+    await press('Log dose of paracetamol');
+    await typeText('Amount in mg', '516');
+    await press('Save dose');
+    await logAnyway();
+
+    const announcements = getAnnouncements().filter(message =>
+      message.startsWith('Mia may have had too much'),
+    );
+    expect(announcements).toHaveLength(1);
   });
 
   test('40.5 °C says to seek medical advice', async () => {

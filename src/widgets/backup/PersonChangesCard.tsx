@@ -43,7 +43,7 @@ export function PersonChangesCard({ changes }: Props): ReactElement {
         ]}
       />
       {severity !== 'none' && (
-        <ViolationNotice name={profile.name} severity={severity} />
+        <ViolationNotice isAnnounced name={profile.name} severity={severity} />
       )}
       {countsText !== '' && <Text weight="medium">{countsText}</Text>}
       {profileChanges.length > 0 && (

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { findWorstSeverity } from '../../features/dosing';
@@ -11,6 +12,14 @@ import { ViolationNotice } from './ViolationNotice';
 
 type Props = { profile: Profile };
 
+/** People stays mounted under the Dashboard, and only the screen on top may speak. */
+function UrgentNotice({ name }: { name: string }): ReactElement {
+  const isFocused = useIsFocused();
+  return (
+    <ViolationNotice name={name} severity="urgent" isAnnounced={isFocused} />
+  );
+}
+
 /** Shown while the doses of the last 24 h are an overdose at the person's present weight. */
 export function OverdoseNotice({ profile }: Props): ReactElement | null {
   const localDate = useLocalDate();
@@ -21,7 +30,5 @@ export function OverdoseNotice({ profile }: Props): ReactElement | null {
     doses,
     candidateDoses: doses,
   });
-  return severity === 'urgent' ? (
-    <ViolationNotice name={profile.name} severity={severity} />
-  ) : null;
+  return severity === 'urgent' ? <UrgentNotice name={profile.name} /> : null;
 }
