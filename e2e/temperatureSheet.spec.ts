@@ -2,9 +2,11 @@ import { expect, type Page, test } from '@playwright/test';
 
 import { getControl, openApp, press, typeText } from './support/app';
 
-const VIEWPORTS = [
-  { width: 320, height: 568 },
-  { width: 430, height: 932 },
+const DISPLAYS = [
+  { width: 320, height: 568, fontScale: 1 },
+  { width: 430, height: 932, fontScale: 1 },
+  { width: 430, height: 932, fontScale: 1.35 },
+  { width: 390, height: 844, fontScale: 2 },
 ];
 
 /** What each reading shows for a baby under 3 months. */
@@ -30,16 +32,15 @@ async function getSettledKeyBounds(page: Page) {
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
-test('the keypad keeps its position while advice and errors appear', async ({
-  page,
-}) => {
-  await openApp(page, { scenario: 'edgeCases' });
-  await typeText(page, 'Search', 'Ada');
-  const sheet = getControl(page, 'Temperature for Ada', 'dialog');
-
-  for (const viewport of VIEWPORTS) {
+for (const { fontScale, ...viewport } of DISPLAYS) {
+  test(`the keypad keeps its position while advice and errors appear, at width ${viewport.width} and scale ${fontScale}`, async ({
+    page,
+  }) => {
     await page.setViewportSize(viewport);
+    await openApp(page, { scenario: 'edgeCases', fontScale: `${fontScale}` });
+    await typeText(page, 'Search', 'Ada');
     await press(page, /^Log temperature for Ada/);
+    const sheet = getControl(page, 'Temperature for Ada', 'dialog');
     const expectedBounds = await getSettledKeyBounds(page);
 
     for (const [keys, text] of Object.entries(EXPECTED_TEXT_BY_KEYS)) {
@@ -47,15 +48,9 @@ test('the keypad keeps its position while advice and errors appear', async ({
         await tapKey(page, key);
       }
       await expect(sheet.getByText(text)).toBeInViewport({ ratio: 1 });
-      expect(
-        await getSettledKeyBounds(page),
-        `${keys} at width ${viewport.width}`,
-      ).toEqual(expectedBounds);
+      expect(await getSettledKeyBounds(page), keys).toEqual(expectedBounds);
       await tapKey(page, 'Delete last digit');
       await tapKey(page, 'Delete last digit');
     }
-    await press(page, 'Close');
-    await press(page, 'Discard');
-    await sheet.waitFor({ state: 'detached' });
-  }
-});
+  });
+}

@@ -33,6 +33,7 @@ export * from './layout/Row';
 export * from './layout/Screen';
 export * from './layout/ScreenScroll';
 export * from './layout/SectionLabel';
+export { ScrollIntoViewContext } from './layout/scrollIntoView';
 export * from './sheet/PromptSheet';
 export * from './sheet/SheetLayout';
 export * from './sheet/SheetProvider';

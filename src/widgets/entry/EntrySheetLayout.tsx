@@ -9,6 +9,7 @@ type Props = {
   profile: Profile;
   saveTitle: string;
   hasUnsavedChanges: boolean;
+  isFullHeight?: boolean;
   onSave: () => void;
   children: ReactNode;
 };

@@ -19,6 +19,7 @@ import { Button } from '../../shared/ui';
 import { Keypad } from './Keypad';
 import { PresetChips } from './PresetChips';
 import { ReadingAdvice } from './ReadingAdvice';
+import { ReadingStatus } from './ReadingStatus';
 import { TemperatureReadout } from './TemperatureReadout';
 import { useStatusHeight } from './useStatusHeight';
 
@@ -33,7 +34,8 @@ type Props = {
 
 /**
  * The value with its band and advice, and the two ways to enter it.
- * Its height is constant: a sheet that grows moves the keypad between two taps.
+ * The keypad must not move between two taps, so the rows above it have a constant height.
+ * Large text wraps, so there they stand below the keypad, in a sheet of full height.
  */
 export function ReadingInput({
   draft,
@@ -47,6 +49,11 @@ export function ReadingInput({
   const { isLargeText } = useTheme();
   const statusHeight = useStatusHeight();
   const { text, unit } = draft;
+  const { reading } = result;
+  const isEmpty = text === '';
+  const spokenValue = isEmpty
+    ? t('sheet.emptyLabel')
+    : t(`value.${unit}`, { value: text });
   const otherUnit = getOtherUnit(unit);
   const isComplete = hasCompleteInteger(text);
   const error =
@@ -68,29 +75,43 @@ export function ReadingInput({
     ) : (
       error && advice && <ReadingAdvice advice={advice} spokenPrefix={error} />
     );
-  // At large text the chips wrap, and above the keypad they would push it away from the value.
+  const readout = (
+    <TemperatureReadout
+      {...{ text, unit, spokenValue, reading }}
+      hasAdvice={advice !== null}
+    />
+  );
+  const status = (
+    <ReadingStatus
+      {...{ isEmpty, spokenValue, reading, advice, error, submitCount }}
+    />
+  );
   const presetChips = (
     <PresetChips
       {...{ lastReading, text, unit }}
       onSelect={preset => onChange({ text: preset, isTyped: false })}
     />
   );
+  const keypad = <Keypad onPressKey={key => onChange(typeKey(draft, key))} />;
 
-  return (
+  return isLargeText ? (
     <View style={styles.input}>
-      <TemperatureReadout
-        {...{ text, unit, advice, error, submitCount }}
-        reading={result.reading}
-      />
-      {isLargeText ? (
-        errorAction
-      ) : (
-        <View style={[styles.actionRow, { minHeight: statusHeight }]}>
-          {errorAction || presetChips}
-        </View>
-      )}
-      <Keypad onPressKey={key => onChange(typeKey(draft, key))} />
-      {isLargeText && presetChips}
+      {readout}
+      {keypad}
+      {status}
+      {errorAction}
+      {presetChips}
+    </View>
+  ) : (
+    <View style={styles.input}>
+      <View>
+        {readout}
+        {status}
+      </View>
+      <View style={[styles.actionRow, { minHeight: statusHeight }]}>
+        {errorAction || presetChips}
+      </View>
+      {keypad}
     </View>
   );
 }

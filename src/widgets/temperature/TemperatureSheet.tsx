@@ -21,6 +21,7 @@ import {
 } from '../../features/temperatureForm';
 import { getAgeInMonths, getLocalDate } from '../../shared/datetime';
 import type { TemperatureEntry } from '../../shared/schemas';
+import { useTheme } from '../../shared/theme';
 import { EditActions } from '../entry/EditActions';
 import { EntrySheetLayout } from '../entry/EntrySheetLayout';
 import { TimeAndNoteFields } from '../entry/TimeAndNoteFields';
@@ -46,6 +47,7 @@ export function TemperatureSheet({
     onDone,
   });
   const { draft, initialDraft, submitCount, updateDraft } = form;
+  const { isLargeText } = useTheme();
   const nowMs = useNowMs();
   const locale = useDeviceLocale();
   const profile = useAppSelector(state =>
@@ -95,6 +97,7 @@ export function TemperatureSheet({
       profile={profile}
       saveTitle={t('common:save')}
       hasUnsavedChanges={form.hasUnsavedChanges}
+      isFullHeight={isLargeText}
       onSave={saveReading}
     >
       <ReadingInput

@@ -19,9 +19,14 @@ import {
 import { Easing, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { durations, spacing } from '../../theme';
+import { durations } from '../../theme';
 import { SheetControlsContext } from './contexts';
-import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetChrome';
+import {
+  SHEET_TOP_MARGIN,
+  SheetBackdrop,
+  SheetBackground,
+  SheetHandle,
+} from './SheetChrome';
 import { useDiscardConfirmation } from './useConfirm';
 
 /** How long touches are absorbed after a sheet starts to open or close. */
@@ -121,7 +126,7 @@ export function Sheet({
           accessibilityLabel={null}
           animatedIndex={animatedIndex}
           animationConfigs={ANIMATION}
-          topInset={insets.top + spacing.sm}
+          topInset={insets.top + SHEET_TOP_MARGIN}
           enablePanDownToClose={!hasUnsavedChanges}
           enableContentPanningGesture={!hasOwnGestures}
           keyboardBlurBehavior="restore"

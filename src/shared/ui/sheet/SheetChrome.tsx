@@ -8,6 +8,13 @@ import Animated, {
 
 import { createStyles, radii, spacing } from '../../theme';
 
+const HANDLE = { height: 4, marginTop: 10, marginBottom: spacing.xs };
+
+export const HANDLE_HEIGHT =
+  HANDLE.marginTop + HANDLE.height + HANDLE.marginBottom;
+/** The gap between the status bar and a sheet of full height. */
+export const SHEET_TOP_MARGIN = spacing.sm;
+
 type BackdropProps = {
   /** From -1 (closed) to 0 (open). */
   animatedIndex: SharedValue<number>;
@@ -51,11 +58,9 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   handle: {
+    ...HANDLE,
     alignSelf: 'center',
     width: 36,
-    height: 4,
-    marginTop: 10,
-    marginBottom: spacing.xs,
     borderRadius: radii.round,
     backgroundColor: colors.iconMuted,
   },

@@ -10,7 +10,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, SCREEN_GUTTER, spacing } from '../../theme';
@@ -20,6 +20,7 @@ import {
 } from '../layout/scrollIntoView';
 import { SheetControlsContext } from './contexts';
 import { DoubleTapGuard } from './DoubleTapGuard';
+import { HANDLE_HEIGHT, SHEET_TOP_MARGIN } from './SheetChrome';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 
 type Props = SheetHeaderProps & {
@@ -27,6 +28,8 @@ type Props = SheetHeaderProps & {
   footer?: ReactNode;
   /** Makes dismissal ask first. */
   hasUnsavedChanges?: boolean;
+  /** Keeps the top edge still when the content changes height. */
+  isFullHeight?: boolean;
   children?: ReactNode;
 };
 
@@ -34,11 +37,18 @@ type Props = SheetHeaderProps & {
 export function SheetLayout({
   footer,
   hasUnsavedChanges = false,
+  isFullHeight = false,
   children,
   ...headerProps
 }: Props): ReactElement {
   const styles = useStyles();
-  const bottomInset = Math.max(useSafeAreaInsets().bottom, spacing.md);
+  const insets = useSafeAreaInsets();
+  const bottomInset = Math.max(insets.bottom, spacing.md);
+  const fullHeight =
+    useWindowDimensions().height -
+    insets.top -
+    SHEET_TOP_MARGIN -
+    HANDLE_HEIGHT;
   const controls = useContext(SheetControlsContext);
   const [footerHeight, setFooterHeight] = useState(0);
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
@@ -79,6 +89,7 @@ export function SheetLayout({
           style={[
             styles.content,
             { paddingBottom: footer ? footerHeight : bottomInset },
+            isFullHeight && { minHeight: fullHeight },
           ]}
         >
           <SheetHeader {...headerProps} />
