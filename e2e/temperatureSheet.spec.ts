@@ -1,5 +1,6 @@
 import { expect, type Page, test } from '@playwright/test';
 
+import { lightColors } from '../src/shared/theme/colors';
 import { getControl, openApp, press, typeText } from './support/app';
 
 const DISPLAYS = [
@@ -25,8 +26,12 @@ async function tapKey(page: Page, name: string) {
 }
 
 /** A trial click waits until the sheet is at rest. Close is at the top, so nothing scrolls. */
-async function getSettledKeyBounds(page: Page) {
+async function waitForSheet(page: Page) {
   await getControl(page, 'Close').click({ trial: true });
+}
+
+async function getSettledKeyBounds(page: Page) {
+  await waitForSheet(page);
   return getControl(page, '0').boundingBox();
 }
 
@@ -54,3 +59,22 @@ for (const { fontScale, ...viewport } of DISPLAYS) {
     }
   });
 }
+
+test('at large text on a small screen, the value signals urgent advice that is out of view', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, { scenario: 'edgeCases', fontScale: '2' });
+  await typeText(page, 'Search', 'Ada');
+  await press(page, /^Log temperature for Ada/);
+  await waitForSheet(page);
+  await tapKey(page, '3');
+  await tapKey(page, '8');
+
+  const value = getControl(page, '38 °C', 'img');
+  await expect(value.locator('svg')).toBeInViewport({ ratio: 1 });
+  await expect(value.locator('svg')).toHaveAttribute(
+    'stroke',
+    lightColors.tones.danger.text,
+  );
+});

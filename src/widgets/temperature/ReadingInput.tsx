@@ -77,8 +77,8 @@ export function ReadingInput({
     );
   const readout = (
     <TemperatureReadout
-      {...{ text, unit, spokenValue, reading }}
-      hasAdvice={advice !== null}
+      {...{ text, unit, spokenValue, reading, advice }}
+      hasError={error !== undefined}
     />
   );
   const status = (

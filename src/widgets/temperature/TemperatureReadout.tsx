@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { EnteredReading } from '../../features/temperature';
+import type { SheetAdvice } from '../../features/temperatureForm';
 import type { TemperatureUnit } from '../../shared/schemas';
 import { spacing, textVariants, useTheme } from '../../shared/theme';
-import { Row, Tag, Text } from '../../shared/ui';
+import { Icon, Row, Tag, Text } from '../../shared/ui';
 import { TONE_BY_BAND, useBandAppearance } from '../common/temperatureBands';
 
 type Props = {
@@ -14,33 +15,37 @@ type Props = {
   spokenValue: string;
   /** Null while `text` is incomplete or invalid. */
   reading: EnteredReading | null;
-  hasAdvice: boolean;
+  advice: SheetAdvice | null;
+  hasError: boolean;
 };
 
-/** Stands beside the value while advice takes the status row. "Normal" would contradict the advice, and large text leaves no room. */
+/** Stands beside the value while advice takes the status row. "Normal" would contradict the advice. */
 function InlineBandTag({ celsius }: { celsius: number }): ReactElement | null {
   const band = useBandAppearance(celsius);
-  const { isLargeText } = useTheme();
-  return isLargeText || band.tone === TONE_BY_BAND.normal ? null : (
+  return band.tone === TONE_BY_BAND.normal ? null : (
     <View style={styles.inlineTag}>
       <Tag {...band} />
     </View>
   );
 }
 
-/** The value as it is typed. */
+/** The value as it is typed. At large text the advice or error can be scrolled out of view, so the value signals it. */
 export function TemperatureReadout({
   text,
   unit,
   spokenValue,
   reading,
-  hasAdvice,
+  advice,
+  hasError,
 }: Props): ReactElement {
   const { t } = useTranslation(['temperature', 'format']);
-  const { fontScale } = useTheme();
+  const { fontScale, isLargeText } = useTheme();
   const { lineHeight, maxScale } = textVariants.display;
   const minHeight = lineHeight * Math.min(fontScale, maxScale);
   const isEmpty = text === '';
+  const hasAlert = isLargeText && (advice !== null || hasError);
+  const alertColor = hasError || advice?.isUrgent ? 'danger' : 'warning';
+  const valueColor = hasAlert ? alertColor : 'textPrimary';
 
   return (
     <Row
@@ -52,7 +57,7 @@ export function TemperatureReadout({
     >
       <Text
         variant="display"
-        color={isEmpty ? 'textSecondary' : 'textPrimary'}
+        color={isEmpty ? 'textSecondary' : valueColor}
         weight={isEmpty ? 'regular' : 'bold'}
       >
         {isEmpty ? t('sheet.emptyValue') : text}
@@ -60,7 +65,14 @@ export function TemperatureReadout({
       <Text variant="heading" weight="semibold">
         {t(`format:temperatureUnit.${unit}`)}
       </Text>
-      {hasAdvice && reading && <InlineBandTag celsius={reading.celsius} />}
+      {hasAlert && (
+        <View style={styles.inlineTag}>
+          <Icon name="triangle-alert" color={alertColor} />
+        </View>
+      )}
+      {!isLargeText && advice && reading && (
+        <InlineBandTag celsius={reading.celsius} />
+      )}
     </Row>
   );
 }

@@ -1,7 +1,7 @@
 import { TOUCH_TARGET, useTheme } from '../../shared/theme';
 
 /**
- * The height of each of the two rows between the value and the keypad, whatever they show.
+ * The minimum height of the status row and of the action row, whatever they show.
  * It holds two lines of advice. Large text wraps, so no height is reserved for it.
  */
 export function useStatusHeight(): number {
