@@ -35,6 +35,11 @@ async function openDashboard({ profile = {}, ...records } = {}, options = {}) {
 const expectLabel = label =>
   expect(screen.getByLabelText(label)).toBeOnTheScreen();
 
+const getOverdoseAnnouncements = () =>
+  getAnnouncements().filter(message =>
+    message.startsWith('Mia may have had too much'),
+  );
+
 describe('a medication tile', () => {
   test('speaks its countdown', async () => {
     await openDashboard(
@@ -140,11 +145,12 @@ describe('the notices', () => {
     await typeText('Amount in mg', '516');
     await press('Save dose');
     await logAnyway();
+    expect(getOverdoseAnnouncements()).toHaveLength(1);
+  });
 
-    const announcements = getAnnouncements().filter(message =>
-      message.startsWith('Mia may have had too much'),
-    );
-    expect(announcements).toHaveLength(1);
+  test('an overdose is announced on People and again on the Dashboard', async () => {
+    await openDashboard({ doses: [createDose({ mg: 516 })] });
+    expect(getOverdoseAnnouncements()).toHaveLength(2);
   });
 
   test('40.5 °C says to seek medical advice', async () => {

@@ -12,7 +12,7 @@ import { ViolationNotice } from './ViolationNotice';
 
 type Props = { profile: Profile };
 
-/** People stays mounted under the Dashboard, and only the screen on top may speak. */
+/** People stays mounted under the Dashboard, so only the focused screen announces, each time it gains focus. */
 function UrgentNotice({ name }: { name: string }): ReactElement {
   const isFocused = useIsFocused();
   return (
