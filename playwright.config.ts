@@ -17,7 +17,11 @@ export default defineConfig({
   reporter: 'list',
   use: {
     baseURL,
-    launchOptions: CHROMIUM_LAUNCH_OPTIONS,
+    launchOptions: {
+      ...CHROMIUM_LAUNCH_OPTIONS,
+      // A test's page closes before V8's optimising compilers repay their CPU time.
+      args: [...CHROMIUM_LAUNCH_OPTIONS.args, '--js-flags=--max-opt=1'],
+    },
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     locale: 'en-GB',

@@ -77,12 +77,13 @@ function renderFamily() {
 
 /** Finds controls by their handlers, because a query by role would miss a control that has none. */
 function findControls() {
+  const cache = new WeakMap();
   return screen.UNSAFE_root.findAll(
     node =>
       typeof node.type === 'string' &&
       (node.props.onClick || node.props.onChangeText) &&
       node.props.accessible !== false &&
-      !isHiddenFromAccessibility(node),
+      !isHiddenFromAccessibility(node, { cache }),
   );
 }
 
