@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
+import { runNowAndOnForeground } from '../shared/react/runNowAndOnForeground';
 import { useServices } from '../shared/services';
 
 /** Reads the permission at start-up and on each return to the foreground. It is `true` until the first read. */
@@ -17,13 +17,7 @@ export function useExactAlarmPermission(): boolean {
         );
     }
 
-    readPermission();
-    const subscription = AppState.addEventListener('change', appState => {
-      if (appState === 'active') {
-        readPermission();
-      }
-    });
-    return () => subscription.remove();
+    return runNowAndOnForeground(readPermission);
   }, [reminderScheduler]);
 
   return isGranted;

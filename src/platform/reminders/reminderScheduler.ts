@@ -2,9 +2,10 @@ import notifee, {
   AuthorizationStatus,
   type Notification,
 } from '@notifee/react-native';
-import { AppState, Linking, Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { createSerialQueue } from '../../shared/async';
+import { runNowAndOnForeground } from '../../shared/react/runNowAndOnForeground';
 import type { Reminder, ReminderScheduler } from '../../shared/services';
 import { CHANNEL_ID, parseReminder } from './notification';
 import { registerPressHandlers } from './presses';
@@ -65,12 +66,7 @@ export function createReminderScheduler(): ReminderScheduler {
     );
   }
 
-  refreshTriggers();
-  AppState.addEventListener('change', state => {
-    if (state === 'active') {
-      refreshTriggers();
-    }
-  });
+  runNowAndOnForeground(refreshTriggers);
 
   return {
     hasPermission,

@@ -1,6 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { AppState } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import {
@@ -12,6 +11,7 @@ import {
   useAppSelector,
   useAppStore,
 } from '../../features/store';
+import { runNowAndOnForeground } from '../../shared/react/runNowAndOnForeground';
 import type { Profile } from '../../shared/schemas';
 
 /**
@@ -34,13 +34,7 @@ export function useOrderedProfiles(order: PeopleOrder): Profile[] {
         );
       }
 
-      refreshOrder();
-      const subscription = AppState.addEventListener('change', appState => {
-        if (appState === 'active') {
-          refreshOrder();
-        }
-      });
-      return () => subscription.remove();
+      return runNowAndOnForeground(refreshOrder);
     }, [store, order]),
   );
 
