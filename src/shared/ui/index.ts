@@ -44,6 +44,6 @@ export * from './toast/ToastHost';
 export * from './toast/ToastProvider';
 export type { IconName } from './icons';
 export { useSheets } from './sheet/contexts';
-export { DOUBLE_TAP_MS } from './sheet/DoubleTapGuard';
+export { DOUBLE_TAP_MS, useHasDoubleTapExpired } from './sheet/DoubleTapGuard';
 export { SHEET_TRANSITION_MS } from './sheet/Sheet';
 export * from './toast/ToastSpacer';

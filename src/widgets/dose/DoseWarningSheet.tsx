@@ -11,11 +11,11 @@ import { useAppSelector } from '../../features/store';
 import type { FlagReason } from '../../shared/schemas';
 import {
   Button,
-  DOUBLE_TAP_MS,
   Notice,
   PromptSheet,
   Text,
   useAnnouncement,
+  useHasDoubleTapExpired,
 } from '../../shared/ui';
 import { WaitPill } from '../common/WaitPill';
 
@@ -33,7 +33,8 @@ export function DoseWarningSheet({
   onDone,
 }: Props): ReactElement | null {
   const { t } = useTranslation('dose');
-  const [canOverride, setCanOverride] = useState(false);
+  // Unlike the prompt's guard against touches, this also stops a screen reader's repeated activation.
+  const canOverride = useHasDoubleTapExpired();
   const review = useAppSelector(state =>
     selectDoseReview(state, draft, request),
   );
@@ -43,11 +44,6 @@ export function DoseWarningSheet({
     ? t('warning.urgent', { name: review.profile.name })
     : null;
 
-  // Unlike the prompt's guard against touches, this also stops a screen reader's repeated activation.
-  useEffect(() => {
-    const timeout = setTimeout(() => setCanOverride(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timeout);
-  }, []);
   useEffect(() => {
     if (isResolved) {
       onDone(undefined);
