@@ -26,17 +26,17 @@ export function getWeightAnswers(
   entered: Weight,
   suggested: Weight | null,
 ): WeightAnswer[] {
-  const goBack: WeightAnswer = {
+  const changeAnswer: WeightAnswer = {
     value: undefined,
     title: i18n.t('profile:weightQuestion.change'),
     variant: 'primary',
   };
-  const keep = createAnswer('keep', entered);
+  const keepAnswer = createAnswer('keep', entered);
   if (!suggested) {
-    return [goBack, keep];
+    return [changeAnswer, keepAnswer];
   }
-  const useSuggested = createAnswer('use', suggested);
+  const suggestedAnswer = createAnswer('use', suggested);
   return suggested.weightKg < entered.weightKg
-    ? [{ ...useSuggested, variant: 'primary' }, keep]
-    : [goBack, useSuggested, keep];
+    ? [{ ...suggestedAnswer, variant: 'primary' }, keepAnswer]
+    : [changeAnswer, suggestedAnswer, keepAnswer];
 }
