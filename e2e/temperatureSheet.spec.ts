@@ -19,6 +19,16 @@ const EXPECTED_TEXT_BY_KEYS = {
   '99': 'Use 99 °F',
 };
 
+async function openSheetForBaby(
+  page: Page,
+  { fontScale, ...viewport }: (typeof DISPLAYS)[number],
+) {
+  await page.setViewportSize(viewport);
+  await openApp(page, { scenario: 'edgeCases', fontScale: `${fontScale}` });
+  await typeText(page, 'Search', 'Ada');
+  await press(page, /^Log temperature for Ada/);
+}
+
 /** Unlike `press`, this never scrolls the key into view. */
 async function tapKey(page: Page, name: string) {
   const { x, y, width, height } = (await getControl(page, name).boundingBox())!;
@@ -37,14 +47,11 @@ async function getSettledKeyBounds(page: Page) {
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
-for (const { fontScale, ...viewport } of DISPLAYS) {
-  test(`the keypad keeps its position while advice and errors appear, at width ${viewport.width} and scale ${fontScale}`, async ({
+for (const display of DISPLAYS) {
+  test(`the keypad keeps its position while advice and errors appear, at width ${display.width} and scale ${display.fontScale}`, async ({
     page,
   }) => {
-    await page.setViewportSize(viewport);
-    await openApp(page, { scenario: 'edgeCases', fontScale: `${fontScale}` });
-    await typeText(page, 'Search', 'Ada');
-    await press(page, /^Log temperature for Ada/);
+    await openSheetForBaby(page, display);
     const sheet = getControl(page, 'Temperature for Ada', 'dialog');
     const expectedBounds = await getSettledKeyBounds(page);
 
@@ -63,10 +70,7 @@ for (const { fontScale, ...viewport } of DISPLAYS) {
 test('at large text on a small screen, the value signals urgent advice that is out of view', async ({
   page,
 }) => {
-  await page.setViewportSize({ width: 320, height: 568 });
-  await openApp(page, { scenario: 'edgeCases', fontScale: '2' });
-  await typeText(page, 'Search', 'Ada');
-  await press(page, /^Log temperature for Ada/);
+  await openSheetForBaby(page, { width: 320, height: 568, fontScale: 2 });
   await waitForSheet(page);
   await tapKey(page, '3');
   await tapKey(page, '8');

@@ -109,10 +109,14 @@ describe('the amount', () => {
     expect(readDoses(device)).toEqual([]);
   });
 
-  test('names the cause before Save, and shows no error for a leading zero', async () => {
+  test('names the cause before Save', async () => {
     await openSheet();
     await typeText('Amount in ml', '9999');
     expectText(/This is more than/);
+  });
+
+  test('shows no error for a leading zero', async () => {
+    await openSheet();
     await typeText('Amount in ml', '0.');
     expectText('Enter an amount above zero');
     expect(screen.queryByText(/This is less than/)).toBeNull();

@@ -127,10 +127,15 @@ describe('while typing', () => {
     expectText('Seek medical advice.');
   });
 
-  test('advice replaces the "Normal" tag and opens its full text', async () => {
+  test('advice replaces the "Normal" tag', async () => {
     await openSheet({ profile: { birthDate: '2026-11-20', weightKg: 5 } });
     await typeReading('355');
     expect(screen.queryByText('Normal')).toBeNull();
+  });
+
+  test('advice opens its full text', async () => {
+    await openSheet({ profile: { birthDate: '2026-11-20', weightKg: 5 } });
+    await typeReading('355');
     await press(/^Get medical help now.*When to get help$/);
     expectText(/A low temperature in a baby under 3 months can be serious/);
   });
